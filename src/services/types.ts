@@ -1,0 +1,127 @@
+import type { RgbaPixels } from '@/images/pixels';
+
+export type Unsubscribe = () => void;
+
+export type SqlValue = string | number | null;
+
+/** One open SQLite connection. It does not isolate concurrent callers; `src/db` does. */
+export interface SqlConnection {
+  /** Runs one or more statements that take no parameters. */
+  executeScript(sql: string): Promise<void>;
+  /** Runs one statement and returns its rows, if it has any. */
+  query<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseService {
+  open(name: string): Promise<SqlConnection>;
+  /** Deletes a closed database. A missing database is not an error. */
+  delete(name: string): Promise<void>;
+}
+
+export interface FileTransfer {
+  url: string;
+  path: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (transferredByteCount: number, totalByteCount: number) => void;
+}
+
+/**
+ * The app's private storage. Each `path` is relative to its root, because iOS moves the
+ * container on update. Writes create parent directories.
+ */
+export interface FileService {
+  getUri(path: string): string;
+  /** Returns null when the file does not exist. */
+  getByteSize(path: string): Promise<number | null>;
+  readBytes(path: string): Promise<Uint8Array>;
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Copies a file from outside the app's storage, such as a shared or picked image. */
+  copyFromUri(sourceUri: string, path: string): Promise<void>;
+  move(sourcePath: string, targetPath: string): Promise<void>;
+  /** Deletes a file or a directory. A missing path is not an error. */
+  delete(path: string): Promise<void>;
+  /** Resolves for every HTTP status; rejects when no response arrives. */
+  download(transfer: FileTransfer): Promise<{ status: number }>;
+  /** Sends the file as the body of a PUT. Resolves for every HTTP status. */
+  upload(transfer: FileTransfer): Promise<{ status: number; body: string }>;
+}
+
+export interface SecureStorageService {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+/** An image outside the app's storage. */
+export interface ExternalImage {
+  uri: string;
+  fileName: string | null;
+}
+
+export interface IncomingContent {
+  images: ExternalImage[];
+  text: string | null;
+}
+
+export interface ClipboardService {
+  /** Reports what can be pasted without triggering the system's paste prompt. */
+  getContentKind(): Promise<'image' | 'url' | null>;
+  readContent(): Promise<IncomingContent>;
+  writeImage(uri: string): Promise<void>;
+  writeText(text: string): Promise<void>;
+}
+
+export interface SharingService {
+  shareFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface IncomingShareService {
+  /** Delivers each share once, including the one that launched the app. */
+  subscribe(listener: (content: IncomingContent) => void): Unsubscribe;
+}
+
+export interface ImagePickerService {
+  /** Returns no images when the user cancels. */
+  pickImages(): Promise<ExternalImage[]>;
+}
+
+export interface ImageDecoderService {
+  /** Returns the upright size of the image, and its sRGB pixels scaled to fit `maxSide`. */
+  decode(
+    uri: string,
+    maxSide: number,
+  ): Promise<{ width: number; height: number; pixels: RgbaPixels }>;
+}
+
+export interface LinkingService {
+  /** Returns false when no installed app handles `url`. */
+  openInApp(url: string): Promise<boolean>;
+  openInBrowser(url: string): Promise<void>;
+}
+
+export interface Connectivity {
+  isConnected: boolean;
+  isUnmetered: boolean;
+}
+
+export interface ConnectivityService {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribe(listener: (connectivity: Connectivity) => void): Unsubscribe;
+}
+
+/** The device capabilities that an entry point hands to `AppRoot`. */
+export interface Services {
+  databases: DatabaseService;
+  files: FileService;
+  secureStorage: SecureStorageService;
+  clipboard: ClipboardService;
+  sharing: SharingService;
+  incomingShares: IncomingShareService;
+  imagePicker: ImagePickerService;
+  imageDecoder: ImageDecoderService;
+  linking: LinkingService;
+  connectivity: ConnectivityService;
+}
