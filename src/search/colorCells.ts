@@ -1,0 +1,44 @@
+import type { Lab } from '@/images/lab';
+
+/** The edge of one cell, in CIELAB units. Stored rows depend on it. */
+const CELL_SIZE = 10;
+/** Cells along each axis, centered on zero: enough for sRGB plus any search radius. */
+const CELLS_PER_AXIS = 32;
+
+function getAxisIndex(coordinate: number): number {
+  return Math.floor(coordinate / CELL_SIZE) + CELLS_PER_AXIS / 2;
+}
+
+/** Returns the number of the cell that contains a color. */
+export function getCell({ l, a, b }: Lab): number {
+  return (getAxisIndex(l) * CELLS_PER_AXIS + getAxisIndex(a)) * CELLS_PER_AXIS + getAxisIndex(b);
+}
+
+/** Returns every cell that has a point closer to `center` than `radius`. */
+export function listCellsWithin(center: Lab, radius: number): number[] {
+  const cells: number[] = [];
+  const [lSteps, aSteps, bSteps] = [
+    listAxisSteps(center.l, radius),
+    listAxisSteps(center.a, radius),
+    listAxisSteps(center.b, radius),
+  ];
+  for (const l of lSteps) {
+    for (const a of aSteps) {
+      for (const b of bSteps) {
+        if (Math.hypot(l.distance, a.distance, b.distance) >= radius) continue;
+        cells.push(getCell({ l: l.start, a: a.start, b: b.start }));
+      }
+    }
+  }
+  return cells;
+}
+
+/** Returns where each cell within `radius` starts on one axis, and its distance from `center`. */
+function listAxisSteps(center: number, radius: number): { start: number; distance: number }[] {
+  const steps = [];
+  const firstStart = Math.floor((center - radius) / CELL_SIZE) * CELL_SIZE;
+  for (let start = firstStart; start < center + radius; start += CELL_SIZE) {
+    steps.push({ start, distance: Math.max(0, start - center, center - start - CELL_SIZE) });
+  }
+  return steps;
+}
