@@ -1,4 +1,4 @@
-import type { RgbaPixels } from '@/images/pixels';
+import type { ImageSize, RgbaPixels } from '@/images/pixels';
 
 export type Unsubscribe = () => void;
 
@@ -68,6 +68,9 @@ export interface IncomingContent {
 export interface ClipboardService {
   /** Reports what can be pasted without triggering the system's paste prompt. */
   getContentKind(): Promise<'image' | 'url' | null>;
+  /** Reports changes made while the app is in the foreground. */
+  subscribe(listener: () => void): Unsubscribe;
+  /** May show the system's paste prompt. Returns empty content when the user declines. */
   readContent(): Promise<IncomingContent>;
   writeImage(uri: string): Promise<void>;
   writeText(text: string): Promise<void>;
@@ -88,12 +91,19 @@ export interface ImagePickerService {
   pickImages(): Promise<ExternalImage[]>;
 }
 
+/** A full-width strip of an upright image, in its pixels, and the size to scale it to. */
+export interface ImageRegion {
+  top: number;
+  height: number;
+  outputSize: ImageSize;
+}
+
+/** Both methods apply the image's orientation, and reject when the file is corrupt. */
 export interface ImageDecoderService {
-  /** Returns the upright size of the image, and its sRGB pixels scaled to fit `maxSide`. */
-  decode(
-    uri: string,
-    maxSide: number,
-  ): Promise<{ width: number; height: number; pixels: RgbaPixels }>;
+  /** Returns the size of the image, and its sRGB pixels at `getAnalysisSize` of that size. */
+  decode(uri: string): Promise<ImageSize & { pixels: RgbaPixels }>;
+  /** Returns the region as a file that every image view and Skia decode, with transparency. */
+  renderRegion(uri: string, region: ImageRegion): Promise<Uint8Array>;
 }
 
 export interface LinkingService {
