@@ -72,6 +72,7 @@ export interface RecordByEntity {
 }
 
 export type EntityName = keyof RecordByEntity;
+export type LibraryRecord = RecordByEntity[EntityName];
 
 /** Every entity, each after the entities that it can refer to. */
 export const ENTITY_NAMES = [

@@ -1,0 +1,2 @@
+export { applyEdits, type EditDependencies } from './applyEdits';
+export { listPendingAssetRefs } from './localChanges';
