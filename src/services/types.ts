@@ -35,10 +35,13 @@ export interface FileService {
   getUri(path: string): string;
   /** Returns null when the file does not exist. */
   getByteSize(path: string): Promise<number | null>;
-  readBytes(path: string): Promise<Uint8Array>;
+  getFreeByteCount(): Promise<number>;
+  /** Reads the whole file, or at most its first `maxByteCount` bytes. */
+  readBytes(path: string, maxByteCount?: number): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Copies a file from outside the app's storage, such as a shared or picked image. */
   copyFromUri(sourceUri: string, path: string): Promise<void>;
+  /** Replaces a file at `targetPath`. */
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file or a directory. A missing path is not an error. */
   delete(path: string): Promise<void>;

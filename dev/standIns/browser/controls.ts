@@ -14,7 +14,7 @@ export interface DeviceControls {
   getClipboard(): IncomingContent;
   /** Switches between Wi-Fi (true, the default) and a cellular connection. */
   setUnmetered(isUnmetered: boolean): void;
-  /** URL schemes that an installed app handles, such as `youtube`. None by default. */
+  /** URL schemes that an installed app handles, such as `vimeo`. None by default. */
   installedSchemes: string[];
   /** How often the app has read the clipboard, which shows a prompt on a phone. */
   clipboardReadCount: number;

@@ -45,7 +45,12 @@ export async function createBrowserFiles(): Promise<FileService> {
   return {
     getUri: (path) => files.get(path)?.uri ?? `blob:missing/${path}`,
     getByteSize: async (path) => files.get(path)?.blob.size ?? null,
-    readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
+    async getFreeByteCount() {
+      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
+    readBytes: async (path, maxByteCount) =>
+      new Uint8Array(await getBlob(path).slice(0, maxByteCount).arrayBuffer()),
     writeBytes: (path, bytes) => writeFile(path, new Blob([bytes.slice()])),
     copyFromUri: async (sourceUri, path) => writeFile(path, await (await fetch(sourceUri)).blob()),
     async move(sourcePath, targetPath) {

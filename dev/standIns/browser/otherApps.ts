@@ -33,7 +33,9 @@ export const browserSharing: SharingService = {
 
 export const browserLinking: LinkingService = {
   async openInApp(url) {
-    const isInstalled = window.device.installedSchemes.includes(url.split(':')[0]);
+    const isInstalled = window.device.installedSchemes.some((scheme) =>
+      url.startsWith(`${scheme}:`),
+    );
     if (isInstalled) window.device.openedUrls.push({ url, target: 'app' });
     return isInstalled;
   },

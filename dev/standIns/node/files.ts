@@ -21,7 +21,12 @@ export function createNodeFiles(rootDirectory: string): FileService {
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
     getByteSize: async (path) =>
       statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null,
-    readBytes: async (path) => new Uint8Array(await fs.readFile(resolvePath(path))),
+    async getFreeByteCount() {
+      const { bavail, bsize } = await fs.statfs(rootDirectory);
+      return bavail * bsize;
+    },
+    readBytes: async (path, maxByteCount) =>
+      new Uint8Array((await fs.readFile(resolvePath(path))).subarray(0, maxByteCount)),
     writeBytes: async (path, bytes) => fs.writeFile(await prepareTarget(path), bytes),
     copyFromUri: async (sourceUri, path) =>
       fs.copyFile(fileURLToPath(sourceUri), await prepareTarget(path)),
