@@ -5,6 +5,8 @@ from datetime import UTC, datetime, timedelta
 
 MINUTE_MS = 60_000
 DAY_MS = 24 * 60 * MINUTE_MS
+# How long a deleted record and an unused asset are kept.
+RETENTION_MS = 30 * DAY_MS
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 

@@ -27,7 +27,9 @@ class FeedQuerySchema(Schema):
 
 
 class FeedPageSchema(Schema):
-    changes = fields.List(fields.Raw(metadata={"allOf": [get_reference("FeedEntry")]}), required=True)
+    changes = fields.List(
+        fields.Raw(metadata={"allOf": [get_reference("FeedEntry")]}), required=True
+    )
     token = fields.String(required=True)
     hasMore = fields.Boolean(required=True)
     remainingCount = fields.Integer(required=True)

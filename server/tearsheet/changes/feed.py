@@ -1,0 +1,111 @@
+"""The change feed.
+
+A first sync fixes the log's head as its position and pages through the records last changed at or
+before it, in display order. A record that changes meanwhile moves past that position, where the
+log order picks it up. A token thus never covers a record newer than the log entry that it names.
+"""
+
+import re
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, LargeBinary, Row, Select, cast, func, literal, select, tuple_
+
+from tearsheet.changes import log
+from tearsheet.changes.models import Record
+from tearsheet.database import db
+from tearsheet.errors import ApiError
+
+MAX_PAGE_BYTE_COUNT = 16 * 1024 * 1024
+TOKEN_PATTERN = re.compile(r"[0-9]{1,18}_[0-9]{1,18}(?:(?:_-?[0-9]{1,18}){3})?")
+DISPLAY_ORDER = (Record.feed_group, Record.sort_key, Record.sequence)
+BEFORE_FIRST_RECORD = (-1, 0, 0)
+
+Cursor = tuple[int, ...]
+
+
+@dataclass(frozen=True)
+class FeedPage:
+    entries: list[bytes]
+    token: str
+    remaining_count: int
+
+
+def has_records(account_id: str) -> bool:
+    return log.get_head(account_id) > 0
+
+
+def read_page(account_id: str, token: str | None, limit: int) -> FeedPage:
+    if not token:
+        return read_first_sync(account_id, log.get_head(account_id), BEFORE_FIRST_RECORD, limit)
+    position, cursor = parse_token(account_id, token)
+    if cursor:
+        return read_first_sync(account_id, position, cursor, limit)
+    return read_log(account_id, position, limit)
+
+
+def parse_token(account_id: str, token: str) -> tuple[int, Cursor]:
+    if TOKEN_PATTERN.fullmatch(token):
+        position, nonce, *cursor = map(int, token.split("_"))
+        if log.find_nonce(account_id, position) == nonce:
+            return position, tuple(cursor)
+    message = "token does not name an entry of this account's change log. Sync from the start."
+    raise ApiError(410, "token_expired", message)
+
+
+def format_token(account_id: str, position: int, cursor: Cursor = ()) -> str:
+    return "_".join(map(str, (position, log.find_nonce(account_id, position), *cursor)))
+
+
+def read_first_sync(account_id: str, position: int, cursor: Cursor, limit: int) -> FeedPage:
+    query = select_records(account_id).where(is_undelivered(position, cursor))
+    rows = fetch_rows(query.order_by(*DISPLAY_ORDER).limit(limit))
+    if rows:
+        cursor = (rows[-1].feed_group, rows[-1].sort_key, rows[-1].sequence)
+    undelivered_count = count_records(account_id, is_undelivered(position, cursor))
+    token = format_token(account_id, position, cursor if undelivered_count else ())
+    newer_count = count_records(account_id, Record.sequence > position)
+    return FeedPage(format_entries(rows), token, undelivered_count + newer_count)
+
+
+def read_log(account_id: str, position: int, limit: int) -> FeedPage:
+    query = select_records(account_id).where(Record.sequence > position)
+    rows = fetch_rows(query.order_by(Record.sequence).limit(limit))
+    if not rows:
+        return FeedPage([], format_token(account_id, position), 0)
+    position = rows[-1].sequence
+    remaining_count = count_records(account_id, Record.sequence > position)
+    return FeedPage(format_entries(rows), format_token(account_id, position), remaining_count)
+
+
+def is_undelivered(position: int, cursor: Cursor) -> ColumnElement[bool]:
+    # Adding 0 keeps SQLite off ix_records_sequence, which would need a sort for every page.
+    is_in_snapshot = Record.sequence + 0 <= position
+    return is_in_snapshot & (tuple_(*DISPLAY_ORDER) > tuple_(*map(literal, cursor)))
+
+
+def select_records(account_id: str) -> Select[*tuple[Any, ...]]:
+    body = cast(Record.body, LargeBinary).label("body")
+    return select(Record.entity, body, *DISPLAY_ORDER).where(Record.account_id == account_id)
+
+
+def fetch_rows(query: Select[*tuple[Any, ...]]) -> list[Row[*tuple[Any, ...]]]:
+    """Return the rows of `query`, ending early once their bodies reach MAX_PAGE_BYTE_COUNT."""
+    rows = []
+    byte_count = 0
+    with db.session.connection().execute(query) as result:
+        for row in result:
+            rows.append(row)
+            byte_count += len(row[1])
+            if byte_count >= MAX_PAGE_BYTE_COUNT:
+                break
+    return rows
+
+
+def count_records(account_id: str, condition: ColumnElement[bool]) -> int:
+    query = select(func.count()).where(Record.account_id == account_id, condition)
+    return db.session.execute(query).scalar_one()
+
+
+def format_entries(rows: list[Row[*tuple[Any, ...]]]) -> list[bytes]:
+    return [b'{"entity":"%s","record":%s}' % (row[0].encode(), row[1]) for row in rows]
