@@ -24,3 +24,9 @@ test('a deleted database reopens empty', async () => {
   const connection = await databases.open('library');
   await expect(connection.query('SELECT * FROM notes')).rejects.toThrow('no such table');
 });
+
+test('a number is bound as REAL, as expo-sqlite binds it', async () => {
+  const connection = await createNodeDatabases().open('library');
+
+  expect(await connection.query('SELECT typeof(?) AS type', [1])).toEqual([{ type: 'real' }]);
+});

@@ -1,5 +1,5 @@
 import type initializeSqlite from '@sqlite.org/sqlite-wasm';
-import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 
 import type { DatabaseService, SqlConnection, SqlValue } from '@/services/types';
 
@@ -22,7 +22,7 @@ export function createNodeDatabases(): DatabaseService {
   return {
     async open(name) {
       const sqlite = await (sqlitePromise ??= loadSqlite());
-      return createConnection(new sqlite.oo1.DB(prefix + name, 'c'));
+      return createConnection(sqlite, new sqlite.oo1.DB(prefix + name, 'c'));
     },
     async delete(name) {
       const { wasm } = await (sqlitePromise ??= loadSqlite());
@@ -31,16 +31,32 @@ export function createNodeDatabases(): DatabaseService {
   };
 }
 
-function createConnection(database: Database): SqlConnection {
+/** expo-sqlite binds every JavaScript number as REAL, so a query that needs an INTEGER fails here too. */
+function selectRows<Row>(
+  { capi }: Sqlite3Static,
+  statement: PreparedStatement,
+  parameters: readonly SqlValue[],
+): Row[] {
+  try {
+    parameters.forEach((value, index) => {
+      statement.bind(index + 1, value);
+      if (typeof value === 'number') capi.sqlite3_bind_double(statement, index + 1, value);
+    });
+    const rows: Row[] = [];
+    while (statement.step()) rows.push(statement.get({}) as Row);
+    return rows;
+  } finally {
+    statement.finalize();
+  }
+}
+
+function createConnection(sqlite: Sqlite3Static, database: Database): SqlConnection {
   return {
     async executeScript(sql) {
       translateErrors(() => database.exec(sql));
     },
-    async query<Row>(sql: string, parameters: readonly SqlValue[] = []) {
-      const bind = parameters.length > 0 ? [...parameters] : undefined;
-      const rows = translateErrors(() => database.selectObjects(sql, bind));
-      return Array.from(rows, (row) => ({ ...row }) as Row);
-    },
+    query: async (sql, parameters = []) =>
+      translateErrors(() => selectRows(sqlite, database.prepare(sql), parameters)),
     async close() {
       database.close();
     },
