@@ -1,11 +1,10 @@
-import { z } from 'zod';
-
 import type { Unsubscribe } from '@/services/types';
 
 import type { Change } from './edits';
 import { createHttpClient } from './http';
 import { subscribeToChanges } from './liveUpdates';
 import {
+  assetSchema,
   changePageSchema,
   deletedCapturePageSchema,
   librarySchema,
@@ -106,7 +105,7 @@ export function createApiClient({ serverUrl, token, timeoutMs }: ApiClientOption
               signal: transferSignal,
               onUploadProgress: reportProgress,
             },
-            z.object({}),
+            assetSchema,
           ),
         timeoutMs,
       );

@@ -1,5 +1,6 @@
 import { isAxiosError } from 'axios';
-import { z } from 'zod';
+
+import { errorSchema } from './responses';
 
 export type ApiErrorKind =
   /** No response arrived. */
@@ -36,8 +37,6 @@ export class ApiError extends Error {
   }
 }
 
-const errorBodySchema = z.object({ code: z.string(), message: z.string() });
-
 const KIND_BY_STATUS: Record<number, ApiErrorKind> = {
   401: 'unauthorized',
   403: 'forbidden',
@@ -67,7 +66,7 @@ function classifyResponse(status: number, body: string, isApiError: boolean): Ap
 
 /** Returns the error that a response with a non-2xx `status` and the text `body` stands for. */
 export function createResponseError(status: number, body: string): ApiError {
-  const error = errorBodySchema.safeParse(parseJsonOrNull(body)).data;
+  const error = errorSchema.safeParse(parseJsonOrNull(body)).data;
   return new ApiError(
     classifyResponse(status, body, error !== undefined),
     error?.message ?? `The server answered with status ${status}`,

@@ -1,67 +1,13 @@
-interface RecordBase {
-  id: string;
-  modifiedAt: string;
-  deleted: boolean;
-}
+import type { components } from './generated';
 
-export interface PaletteColor {
-  hex: string;
-  weight: number;
-}
+export type Schemas = components['schemas'];
 
-export interface Capture extends RecordBase {
-  kind: 'image' | 'link';
-  title: string | null;
-  createdAt: string;
-  sourceUrl: string | null;
-  siteDomain: string | null;
-  width: number;
-  height: number;
-  byteSize: number | null;
-  assetRef: string | null;
-  thumbRef: string | null;
-  blurhash: string | null;
-  isFavorite: boolean;
-  inInbox: boolean;
-  boardIds: string[];
-  tagIds: string[];
-  ocrText: string | null;
-  ocrLineBoxes: number[][] | null;
-  descriptors: string[];
-  palette: PaletteColor[];
-  processingState: 'pending' | 'processed';
-}
-
-export interface Board extends RecordBase {
-  name: string;
-  type: 'grid' | 'canvas';
-  syncEnabled: boolean;
-  sortIndex: number;
-}
-
-export interface CanvasItem extends RecordBase {
-  boardId: string;
-  kind: 'image' | 'title' | 'text' | 'note';
-  captureId: string | null;
-  x: number;
-  y: number;
-  w: number;
-  h: number;
-  z: number;
-  text: string | null;
-}
-
-export interface Tag extends RecordBase {
-  name: string;
-}
-
-export interface SavedSearch extends RecordBase {
-  name: string;
-  query: string;
-  colors: string[];
-  scope: string | null;
-  createdAt: string;
-}
+export type PaletteColor = Schemas['PaletteColor'];
+export type Capture = Schemas['Capture'];
+export type Board = Schemas['Board'];
+export type CanvasItem = Schemas['CanvasItem'];
+export type Tag = Schemas['Tag'];
+export type SavedSearch = Schemas['SavedSearch'];
 
 export interface RecordByEntity {
   capture: Capture;
@@ -71,7 +17,7 @@ export interface RecordByEntity {
   savedSearch: SavedSearch;
 }
 
-export type EntityName = keyof RecordByEntity;
+export type EntityName = Schemas['Change']['entity'];
 export type LibraryRecord = RecordByEntity[EntityName];
 
 /** Every entity, each after the entities that it can refer to. */

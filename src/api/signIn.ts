@@ -49,7 +49,7 @@ function getServerFailure(error: ApiError): ServerFailure | null {
 /** Calls `request` only once `/health` shows a Tearsheet server, so no other host gets a secret. */
 async function requestFromServer<Result>(
   serverAddress: string,
-  request: (server: { serverUrl: string; isMailConfigured: boolean }) => Promise<Result>,
+  request: (server: { serverUrl: string; passwordResetAvailable: boolean }) => Promise<Result>,
   handleRefusal: (error: ApiError) => Result,
 ): Promise<Result | { outcome: ServerFailure }> {
   const serverUrl = parseServerAddress(serverAddress);
@@ -61,7 +61,7 @@ async function requestFromServer<Result>(
       healthSchema,
     );
     isTearsheet = true;
-    return await request({ serverUrl, isMailConfigured: health.isMailConfigured });
+    return await request({ serverUrl, passwordResetAvailable: health.passwordResetAvailable });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     const failure = getServerFailure(error);
@@ -96,8 +96,8 @@ export function requestPasswordReset({
 }: AccountAddress): Promise<PasswordResetRequestResult> {
   return requestFromServer<PasswordResetRequestResult>(
     serverAddress,
-    async ({ serverUrl, isMailConfigured }) => {
-      if (!isMailConfigured) return { outcome: 'mailNotConfigured' };
+    async ({ serverUrl, passwordResetAvailable }) => {
+      if (!passwordResetAvailable) return { outcome: 'mailNotConfigured' };
       await createHttpClient({ serverUrl }).requestEmpty({
         method: 'POST',
         url: '/password-resets',
@@ -125,6 +125,6 @@ export function confirmPasswordReset({
       });
       return { outcome: 'changed' };
     },
-    (error) => ({ outcome: error.status === 422 ? 'invalidPassword' : 'wrongCode' }),
+    (error) => ({ outcome: error.code === 'invalid_reset_code' ? 'wrongCode' : 'invalidPassword' }),
   );
 }

@@ -8,6 +8,20 @@ import { readChangesOfRecords } from './localChanges';
 /** Records of one entity by id. Null stands for a record that does not exist. */
 export type RecordsById = Map<string, LibraryRecord | null>;
 
+export interface RecordRow {
+  entity_id: string;
+  body: string | null;
+}
+
+export function parseRecordRows(rows: readonly RecordRow[]): RecordsById {
+  return new Map(
+    rows.map(({ entity_id: id, body }) => [
+      id,
+      body === null ? null : (JSON.parse(body) as LibraryRecord),
+    ]),
+  );
+}
+
 /** Splits `items` by entity, each entity after those that it can refer to. */
 export function groupByEntity<Item extends { entity: EntityName }>(
   items: readonly Item[],
@@ -34,22 +48,16 @@ export async function readServerRecords(
   entity: EntityName,
   ids: readonly string[],
 ): Promise<RecordsById> {
-  const rows = await reader.query<{ entity_id: string; body: string | null }>(
-    `SELECT entity_id, body FROM server_records
-     WHERE entity = ? AND entity_id IN (SELECT value FROM json_each(?))`,
-    [entity, JSON.stringify(ids)],
+  const keptRecords = parseRecordRows(
+    await reader.query<RecordRow>(
+      `SELECT entity_id, body FROM server_records
+       WHERE entity = ? AND entity_id IN (SELECT value FROM json_each(?))`,
+      [entity, JSON.stringify(ids)],
+    ),
   );
-  const storedIds = new Set(rows.map((row) => row.entity_id));
   // A record without local changes is visible as the server sent it.
-  const records = await readVisibleRecords(
-    reader,
-    entity,
-    ids.filter((id) => !storedIds.has(id)),
-  );
-  for (const { entity_id: id, body } of rows) {
-    records.set(id, body === null ? null : (JSON.parse(body) as LibraryRecord));
-  }
-  return records;
+  const uneditedIds = ids.filter((id) => !keptRecords.has(id));
+  return new Map([...(await readVisibleRecords(reader, entity, uneditedIds)), ...keptRecords]);
 }
 
 /** Keeps `records` as the last server records, except where one is kept already. */

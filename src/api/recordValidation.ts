@@ -2,17 +2,6 @@ import { ENTITY_NAMES, type EntityName, type RecordByEntity } from './records';
 
 type Fields = Record<string, unknown>;
 
-/** What remains of a record 30 days after its deletion. */
-export interface Tombstone {
-  id: string;
-  modifiedAt: string;
-}
-
-export type ParsedRecord<Entity extends EntityName> =
-  | { kind: 'record'; record: RecordByEntity[Entity] }
-  | { kind: 'tombstone'; record: Tombstone }
-  | { kind: 'unreadable' };
-
 const HEX_COLOR_PATTERN = /^#[\da-f]{6}$/i;
 
 const isObject = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
@@ -72,18 +61,16 @@ export function isEntityName(name: unknown): name is EntityName {
   return ENTITY_NAMES.includes(name as EntityName);
 }
 
-/** Classifies a record that the server sent. Fields that this release does not know are allowed. */
-export function parseRecord<Entity extends EntityName>(
+/** Reports whether this release can read `value`. Fields that it does not know are allowed. */
+export function isReadableRecord<Entity extends EntityName>(
   entity: Entity,
   value: unknown,
-): ParsedRecord<Entity> {
-  if (!isObject(value) || !isString(value.id) || !isDatetime(value.modifiedAt)) {
-    return { kind: 'unreadable' };
-  }
-  if (typeof value.deleted === 'boolean' && IS_READABLE[entity](value)) {
-    return { kind: 'record', record: value as unknown as RecordByEntity[Entity] };
-  }
-  return value.deleted === true
-    ? { kind: 'tombstone', record: { id: value.id, modifiedAt: value.modifiedAt as string } }
-    : { kind: 'unreadable' };
+): value is RecordByEntity[Entity] {
+  return (
+    isObject(value) &&
+    isString(value.id) &&
+    isDatetime(value.modifiedAt) &&
+    typeof value.deleted === 'boolean' &&
+    IS_READABLE[entity](value)
+  );
 }
