@@ -1,0 +1,25 @@
+import type { Design, Filing } from './design';
+import { lifestyleApps } from './designs/lifestyleApps';
+import { packaging } from './designs/packaging';
+import { posters } from './designs/posters';
+import { scenes } from './designs/scenes';
+import { utilityApps } from './designs/utilityApps';
+import { videoCovers } from './designs/videoCovers';
+
+/** In rendering order: the scenes come first because other designs embed them. */
+export const DESIGNS: Design[] = [
+  ...scenes,
+  ...lifestyleApps,
+  ...utilityApps,
+  ...posters,
+  ...packaging,
+  ...videoCovers,
+];
+
+export const LINK_WITHOUT_COVER: Filing = {
+  title: 'Notes on optical sizing',
+  savedOn: '09-02',
+  tags: ['typography'],
+  inInbox: true,
+  url: 'https://marginalia.example/notes/optical-sizing',
+};
