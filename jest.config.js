@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@shopify',
+  'culori',
   'dom-serializer',
   'domelementtype',
   'domhandler',

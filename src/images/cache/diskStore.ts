@@ -166,6 +166,6 @@ export async function openDiskStore(options: DiskStoreOptions): Promise<DiskStor
     enforceLimit: () => writeQueue.add(enforceLimit),
     clear: () => writeQueue.add(() => shrinkTo(0)),
     getUsage: () => database.read((reader) => table.readUsage(reader, getPins())),
-    flush: () => writeQueue.add(() => transact(async () => undefined)),
+    flush: () => writeQueue.add(() => transact(async () => {}), { throwOnTimeout: true }),
   };
 }
