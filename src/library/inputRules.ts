@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 export const MAX_BOARD_NAME_LENGTH = 80;
 export const MAX_TAG_NAME_LENGTH = 40;
-export const MAX_SAVED_SEARCH_NAME_LENGTH = 80;
-export const MAX_SEARCH_TEXT_LENGTH = 500;
-export const MAX_TITLE_LENGTH = 500;
-export const MAX_CANVAS_TEXT_LENGTH = 10_000;
+export const MAX_SAVED_SEARCH_NAME_LENGTH = 200;
+export const MAX_SEARCH_TEXT_LENGTH = 2000;
+export const MAX_TITLE_LENGTH = 2000;
+export const MAX_CANVAS_TEXT_LENGTH = 20_000;
 export const MAX_SEARCH_COLOR_COUNT = 3;
 
 /** The message of each issue that these schemas report. Forms translate it. */
