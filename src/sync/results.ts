@@ -73,18 +73,18 @@ function isSettled(outcome: Outcome): boolean {
   return getDuplicateTagId(outcome) !== null || isChangeSatisfied(record, change);
 }
 
-/** A create changes nothing where its id exists, so some effects need a second change. */
+/**
+ * A create changes nothing where its id exists. It needs a second change when another device has
+ * created and deleted the record with that derived id, or has recovered an older version of the record.
+ */
 function listFollowUpChanges(outcome: Outcome, createId: () => string): NewChange[] {
   const { entity, change, record } = outcome;
-  if (change.op !== 'create' || !record || record.modifiedAt >= change.modifiedAt) return [];
-  if (entity === 'tag' && record.deleted) {
-    const restoredTag = { ...record, modifiedAt: change.modifiedAt, deleted: false };
-    return createRecoveryChanges(entity, record, restoredTag, createId);
-  }
-  // Another device may have recovered an older version of the record first.
-  const lostRecord =
-    change.isRecovery && record.id === change.entityId && applyChange(null, change);
-  return lostRecord ? createRecoveryChanges(entity, record, lostRecord, createId) : [];
+  const createdRecord = applyChange(null, change);
+  if (!createdRecord || record?.id !== change.entityId) return [];
+  if (record.modifiedAt >= change.modifiedAt) return [];
+  const hasDerivedId = entity === 'tag' || ('captureId' in record && record.captureId !== null);
+  if (!change.isRecovery && !(hasDerivedId && record.deleted)) return [];
+  return createRecoveryChanges(entity, record, createdRecord, createId);
 }
 
 /** Removes the settled changes from the queue, and returns the others, which it has rejected. */

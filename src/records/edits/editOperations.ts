@@ -14,8 +14,6 @@ const CAPTURE_SETS = [
   { entity: 'board', field: 'boardIds', add: 'addBoardIds', remove: 'removeBoardIds' },
 ] as const;
 
-const COVER_FIELDS = ['assetRef', 'thumbRef', 'width', 'height', 'byteSize'];
-
 export function getPayload(edit: Edit): Payload {
   return edit.op === 'delete' ? {} : (edit.payload as Payload);
 }
@@ -41,9 +39,8 @@ function applyUpdate(record: LibraryRecord, payload: Payload): LibraryRecord {
   }
   for (const { field, add, remove } of CAPTURE_SETS) {
     if (!(add in updated || remove in updated)) continue;
-    const members = new Set([...(updated[field] ?? []), ...(payload[add] ?? [])]);
-    for (const id of payload[remove] ?? []) members.delete(id);
-    updated[field] = [...members];
+    const keptIds = (updated[field] ?? []).filter((id) => !payload[remove]?.includes(id));
+    updated[field] = [...new Set([...keptIds, ...(payload[add] ?? [])])];
     delete updated[add];
     delete updated[remove];
   }
@@ -51,13 +48,15 @@ function applyUpdate(record: LibraryRecord, payload: Payload): LibraryRecord {
 }
 
 /** A derived update fills a link's title and cover only where the link has none. */
-function restrictDerivedPayload(capture: Capture, payload: Payload): Payload {
-  const restricted = { ...payload };
-  if (capture.title !== null) delete restricted.title;
-  if (!payload.assetRef) return restricted;
-  if (capture.assetRef === null) return { processingState: 'pending', ...restricted };
-  for (const field of COVER_FIELDS) delete restricted[field];
-  return restricted;
+function restrictDerivedPayload(capture: Capture, { title, ...analysis }: Payload): Payload {
+  const isLink = capture.kind === 'link';
+  const titleField = isLink && capture.title === null ? { title } : {};
+  if (!analysis.assetRef || analysis.assetRef === capture.assetRef) {
+    return { ...analysis, assetRef: capture.assetRef, ...titleField };
+  }
+  // The palette and blurhash describe the new cover, so they are dropped with it.
+  if (!isLink || capture.assetRef !== null) return titleField;
+  return { ...analysis, ...titleField, processingState: 'pending' };
 }
 
 /** Returns `record` as it is shown while `change` waits for the server. */

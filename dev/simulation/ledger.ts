@@ -1,0 +1,59 @@
+import type { Change } from '@/api/edits';
+import type { SqlReader } from '@/db/database';
+import { formatRecordKey } from '@/records/edits/editOperations';
+import { selectChanges } from '@/records/edits/localChanges';
+
+/** An edit that someone made, and what became of it. */
+export interface LedgerEntry {
+  change: Change;
+  /** Ascends with the moment at which the edit was made. */
+  order: number;
+  /** The timestamp by which the server ranks it: its own, or the server's time if that is earlier. */
+  effectiveTime: string;
+  isAcknowledged: boolean;
+  /** Whether its user saw it in the failed or replaced list, or discarded it. */
+  isReported: boolean;
+  /** Whether a restore of the server undid it after it was acknowledged. */
+  isRolledBack: boolean;
+}
+
+/** Every edit of a run, recorded apart from the engines that are to deliver it. */
+export class Ledger {
+  readonly entries = new Map<string, LedgerEntry>();
+  /** Records whose recovery after a restore failed, which their user saw. */
+  readonly unrecoveredKeys = new Set<string>();
+
+  recordEdit(change: Change): LedgerEntry {
+    const entry = this.entries.get(change.id) ?? {
+      change,
+      order: this.entries.size,
+      effectiveTime: change.modifiedAt,
+      isAcknowledged: false,
+      isReported: false,
+      isRolledBack: false,
+    };
+    this.entries.set(change.id, entry);
+    return entry;
+  }
+
+  /** Records that the server has answered `change`, at the time of the call. */
+  recordPush({ id, modifiedAt }: Change): void {
+    const entry = this.entries.get(id);
+    if (!entry || entry.isAcknowledged) return;
+    const now = new Date().toISOString();
+    entry.isAcknowledged = true;
+    entry.change = { ...entry.change, modifiedAt };
+    entry.effectiveTime = modifiedAt < now ? modifiedAt : now;
+  }
+
+  /** Records the new changes of a device and those that it lists as rejected. Returns all ids. */
+  async scanDevice(reader: SqlReader): Promise<string[]> {
+    const changes = await selectChanges(reader, 'true');
+    for (const change of changes) {
+      const isRejected = change.state !== 'queued';
+      if (!change.isRecovery) this.recordEdit(change).isReported ||= isRejected;
+      else if (isRejected) this.unrecoveredKeys.add(formatRecordKey(change));
+    }
+    return changes.map(({ id }) => id);
+  }
+}
