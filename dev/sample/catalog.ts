@@ -1,10 +1,13 @@
 import type { Design, Filing } from './design';
+import { dashboards } from './designs/dashboards';
 import { lifestyleApps } from './designs/lifestyleApps';
 import { packaging } from './designs/packaging';
 import { posters } from './designs/posters';
 import { scenes } from './designs/scenes';
+import { typography } from './designs/typography';
 import { utilityApps } from './designs/utilityApps';
 import { videoCovers } from './designs/videoCovers';
+import { websites } from './designs/websites';
 
 /** In rendering order: the scenes come first because other designs embed them. */
 export const DESIGNS: Design[] = [
@@ -14,6 +17,9 @@ export const DESIGNS: Design[] = [
   ...posters,
   ...packaging,
   ...videoCovers,
+  ...websites,
+  ...dashboards,
+  ...typography,
 ];
 
 export const LINK_WITHOUT_COVER: Filing = {

@@ -26,7 +26,7 @@ const BOARDS: { name: BoardName; type: Board['type'] }[] = [
 
 const SAVED_SEARCHES: Pick<SavedSearch, 'name' | 'query' | 'colors'>[] = [
   { name: 'Onboarding', query: 'onboarding', colors: [] },
-  { name: 'Ember and navy', query: '', colors: ['#f26a24', '#14285a'] },
+  { name: 'Golden tones', query: '', colors: ['#f58a2e', '#f7c028'] },
   { name: 'Charts', query: 'charts', colors: [] },
   { name: 'Red posters', query: 'poster', colors: ['#ee4423'] },
 ];

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import type { ImageSize } from '@/images/pixels';
 import { getPreviewRef, getThumbCropHeight, getThumbRef, listSegments } from '@/images/renditions';
@@ -24,7 +24,7 @@ export async function writeRenditions(
   if (segments.length === 0) {
     return { [assetRef]: name, [getThumbRef(assetRef)]: name, [getPreviewRef(assetRef)]: name };
   }
-  const crop = (top: number, height: number): sharp.Sharp =>
+  const crop = (top: number, height: number): Sharp =>
     sharp(getImagePath(name)).extract({ left: 0, top, width: size.width, height });
   const renditions = [
     { ref: getThumbRef(assetRef), image: crop(0, getThumbCropHeight(size)).resize(THUMB_WIDTH) },

@@ -66,7 +66,7 @@ const musicPlayer: Design = {
 const recipe: Design = {
   name: 'recipe-app',
   title: 'Recipe detail',
-  savedOn: '10-27',
+  savedOn: '07-23',
   tags: ['food', 'serif'],
   boards: ['Mobile UI'],
   ...drawPhoneScreen(

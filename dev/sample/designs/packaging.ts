@@ -56,7 +56,7 @@ const sodaCans: Design = {
 const recordSleeve: Design = {
   name: 'record-sleeve',
   title: 'Record sleeve',
-  savedOn: '10-12',
+  savedOn: '04-02',
   tags: ['packaging', 'music'],
   size: [1000, 700],
   scale: 1.3,

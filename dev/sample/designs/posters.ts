@@ -73,7 +73,7 @@ const flowerMarket: Design = {
   ...POSTER,
   name: 'flower-market',
   title: 'Flower market risograph',
-  savedOn: '05-03',
+  savedOn: '10-27',
   tags: ['poster', 'illustration', 'print'],
   isFavorite: true,
   html: `<div class="bg-[#ffd3dc] text-center text-[#0d5c3d]">
@@ -129,7 +129,7 @@ const swimClub: Design = {
   ...POSTER,
   name: 'lido-poster',
   title: 'Lido season poster',
-  savedOn: '06-19',
+  savedOn: '10-12',
   tags: ['poster', 'summer', 'playful'],
   html: `<div class="bg-[#ffd92e] text-center text-[#1238c9]">
     <svg viewBox="0 0 600 840" class="absolute"><circle cx="300" cy="470" r="170" fill="#ff4d2e"/>

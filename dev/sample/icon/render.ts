@@ -2,7 +2,7 @@
 // Rebuilds assets/icons from mark.svg.
 import path from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { ASSETS_DIRECTORY } from '../paths';
 
@@ -11,7 +11,7 @@ const BACKGROUND_COLOR = '#080a10';
 /** Keeps the mark's corners inside the circle of 66/108 that every Android launcher shows. */
 const ADAPTIVE_MARK_SIDE = 780;
 
-function renderMark(markSide: number): sharp.Sharp {
+function renderMark(markSide: number): Sharp {
   const margin = (ICON_SIDE - markSide) / 2;
   return sharp(path.join(__dirname, 'mark.svg'))
     .resize(markSide)
