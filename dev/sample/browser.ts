@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { pathToFileURL } from 'node:url';
 
 import { chromium, type Browser } from '@playwright/test';
 
+import { findChromium } from '../chromium';
 import type { Artwork } from './design';
 import { readTextLines, type TextLine } from './textLines';
 
@@ -45,7 +45,7 @@ function buildDocument(body: string): string {
 
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
-    executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    executablePath: findChromium(),
     // Shaders run on the CPU, for longer than the GPU watchdog allows.
     args: ['--enable-unsafe-swiftshader', '--disable-gpu-watchdog', '--disable-lcd-text'],
   });
