@@ -42,3 +42,9 @@ export function extractUrls(text: string): string[] {
   }
   return [...urls];
 }
+
+/** Returns the URL in an address field, where people leave out `https://`, or null. */
+export function parseTypedUrl(text: string): string | null {
+  const isBareAddress = /^[^\s/:@.]+(\.[^\s/:@.]+)+(:\d+)?([/?#]\S*)?$/.test(text.trim());
+  return extractUrls(isBareAddress ? `https://${text.trim()}` : text)[0] ?? null;
+}

@@ -1,5 +1,3 @@
-import { Asset } from 'expo-asset';
-
 import { getAssetRef } from './cacheTable';
 import type { ImageSource } from './types';
 
@@ -7,7 +5,10 @@ import type { ImageSource } from './types';
  * Serves images that ship inside the app, from their module ids by ref. An asset stands in for
  * those of its renditions that `modulesByRef` lacks.
  */
-export function createBundledImageSource(modulesByRef: Record<string, number>): ImageSource {
+export function createBundledImageSource(
+  modulesByRef: Record<string, number>,
+  loadModuleUri: (moduleId: number) => Promise<string>,
+): ImageSource {
   const urisByRef = new Map<string, string>();
   const listeners = new Set<() => void>();
 
@@ -17,9 +18,7 @@ export function createBundledImageSource(modulesByRef: Record<string, number>): 
     async load(ref) {
       const moduleId = modulesByRef[ref] ?? modulesByRef[getAssetRef(ref)];
       if (moduleId === undefined) throw new Error(`No bundled image has ref ${ref}`);
-      // On Android this copies the resource to a file, which Skia and the share sheet need.
-      const asset = await Asset.fromModule(moduleId).downloadAsync();
-      const uri = asset.localUri ?? asset.uri;
+      const uri = await loadModuleUri(moduleId);
       urisByRef.set(ref, uri);
       listeners.forEach((listener) => listener());
       return uri;
