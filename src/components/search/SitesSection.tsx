@@ -1,0 +1,5 @@
+import type { HomeSectionProps } from '@/components/home/homeSection';
+
+export function SitesSection(_props: HomeSectionProps): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function describeCause(cause: string | null): string {
+  return cause ?? '';
+}

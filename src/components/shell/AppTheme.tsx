@@ -1,0 +1,28 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { PaletteContext, palettes } from '@/theme';
+
+/** Applies the user's theme to components, navigators and the system's bars. */
+export function AppTheme({ children }: { children: ReactNode }): ReactElement {
+  const preference = usePreferencesStore((state) => state.theme);
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const palette = palettes[preference === 'system' ? systemTheme : preference];
+  const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
+  const colors = { ...baseTheme.colors, background: palette.background, primary: palette.accent };
+
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(palette.background);
+  }, [palette]);
+
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+      <ThemeProvider value={{ ...baseTheme, colors }}>{children}</ThemeProvider>
+    </PaletteContext>
+  );
+}

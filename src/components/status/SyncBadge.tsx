@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { useIsOffline } from '@/stores/connectivityStore';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { useHasLasted } from './useHasLasted';
+
+/** An edit that syncs at once should not flash the badge. */
+const APPEARANCE_DELAY_MS = 700;
+
+export function openChanges(): void {
+  router.navigate('/settings/changes', { withAnchor: true });
+}
+
+/** Shows how many changes have not reached the server, and opens their list. */
+export function SyncBadge(): ReactElement | null {
+  const { t } = useTranslation();
+  const waitingCount = useSessionStore((state) => state.syncStatus?.waitingCount ?? 0);
+  const failedCount = useSessionStore((state) => state.syncStatus?.failedCount ?? 0);
+  const isOffline = useIsOffline();
+  const isWaiting = useHasLasted(waitingCount > 0, APPEARANCE_DELAY_MS);
+
+  if (isWaiting) {
+    return (
+      <Chip
+        icon={isOffline ? 'cloud-offline-outline' : 'cloud-upload-outline'}
+        label={t('home.sync.waiting', { count: waitingCount })}
+        onPress={openChanges}
+      />
+    );
+  }
+  if (failedCount === 0) return null;
+  return (
+    <Chip
+      icon="alert-circle"
+      label={t('home.sync.failed', { count: failedCount })}
+      onPress={openChanges}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Extrapolation,
+  interpolate,
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { useContentInsets } from '@/navigation/useContentInsets';
+import { createStylesHook, layout, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** The scroll offsets between which the large title hands over to the bar's title. */
+const COLLAPSE_RANGE = [16, 44];
+
+interface HeaderBarProps {
+  title: string;
+  /** The offset of content that starts with a `LargeTitle`. Without it, the title always shows. */
+  scrollOffset?: SharedValue<number>;
+  onBack?: () => void;
+  /** Controls at the end of the bar. */
+  children?: ReactNode;
+}
+
+/** The fixed bar at the top of a screen. It covers the status bar's safe area. */
+export function HeaderBar({ title, scrollOffset, onBack, children }: HeaderBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useContentInsets();
+  const collapsedStyle = useAnimatedStyle(() => ({
+    opacity: scrollOffset
+      ? interpolate(scrollOffset.get(), COLLAPSE_RANGE, [0, 1], Extrapolation.CLAMP)
+      : 1,
+  }));
+
+  return (
+    <View style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+      <View style={styles.bar}>
+        {onBack && (
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={onBack}
+            style={styles.back}
+          />
+        )}
+        <Animated.View
+          aria-hidden={scrollOffset !== undefined}
+          style={[styles.title, collapsedStyle]}
+        >
+          <Text role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        </Animated.View>
+        {children}
+      </View>
+      {scrollOffset && <Animated.View style={[styles.hairline, collapsedStyle]} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: layout.gutter,
+  },
+  back: { marginLeft: -14, marginRight: -spacing.sm },
+  title: { flex: 1 },
+  hairline: { height: StyleSheet.hairlineWidth, backgroundColor: palette.border },
+}));

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useScrollToTop } from 'expo-router';
+import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+
+import { useContentInsets } from '@/navigation/useContentInsets';
+import { layout, spacing } from '@/theme';
+
+import { HeaderBar } from './HeaderBar';
+import { LargeTitle } from './LargeTitle';
+
+interface ScrollScreenProps {
+  title: string;
+  subtitle?: ReactNode;
+  onBack?: () => void;
+  headerActions?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  children: ReactNode;
+}
+
+/** A screen inside the tabs whose large title collapses into the bar as its content scrolls. */
+export function ScrollScreen({
+  title,
+  subtitle,
+  onBack,
+  headerActions,
+  refreshControl,
+  children,
+}: ScrollScreenProps): ReactElement {
+  const insets = useContentInsets();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  useScrollToTop(scrollRef);
+
+  return (
+    <View style={styles.screen}>
+      <HeaderBar title={title} scrollOffset={scrollOffset} onBack={onBack}>
+        {headerActions}
+      </HeaderBar>
+      <Animated.ScrollView
+        ref={scrollRef}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.scrollContent,
+          { paddingBottom: insets.bottom + spacing.xxl, paddingRight: insets.right },
+        ]}
+      >
+        <View style={styles.content}>
+          <LargeTitle title={title} subtitle={subtitle} />
+          {children}
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrollContent: { flexGrow: 1, alignItems: 'center' },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: layout.maxContentWidth,
+    paddingHorizontal: layout.gutter,
+  },
+});

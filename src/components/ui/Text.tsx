@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { MAX_FONT_SCALE, textVariants, usePalette, type TextVariant } from '@/theme';
+
+export type ForegroundColor =
+  'text' | 'textMuted' | 'textSubtle' | 'accent' | 'onAccent' | 'danger';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textVariants[variant], { color: palette[color] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { createStylesHook, fonts, MAX_FONT_SCALE, radius, spacing, usePalette } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+export interface TextFieldProps extends InputProps {
+  label: string;
+  /** Keeps `label` for screen readers only, as in a search field. */
+  isLabelHidden?: boolean;
+  icon?: IconName;
+  trailing?: ReactNode;
+  hint?: string;
+  error?: string;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  icon,
+  trailing,
+  hint,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const isInBottomSheet = useBottomSheetInternal(true) !== null;
+  // A bottom sheet moves above the keyboard only for its own input component.
+  const Input = (isInBottomSheet ? BottomSheetTextInput : TextInput) as ComponentType<InputProps>;
+  const hasError = error !== undefined;
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="label" color="textMuted">
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
+        {icon && <Icon name={icon} />}
+        <Input
+          aria-label={label}
+          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={palette.textSubtle}
+          selectionColor={palette.accent}
+          style={[styles.input, style]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+      </View>
+      {hasError && (
+        <Text role="alert" aria-live="polite" variant="label" color="danger">
+          {error}
+        </Text>
+      )}
+      {!hasError && hint !== undefined && (
+        <Text variant="label" color="textSubtle">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surfaceRaised,
+  },
+  focused: { borderColor: palette.accent },
+  invalid: { borderColor: palette.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: palette.text,
+    // The box draws the focus ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

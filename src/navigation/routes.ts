@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+
+import {
+  createCaptureQuery,
+  parseCollection,
+  type CaptureQuery,
+  type Collection,
+} from '@/library/collections';
+import { searchColorsSchema } from '@/library/inputRules';
+
+/** A `CaptureQuery` as route parameters. A link from another app can put anything in them. */
+export type CaptureQueryParams = Partial<Record<keyof CaptureQuery, string>>;
+
+/** The router decodes parameters twice, which would corrupt a `%` in the user's text. */
+function encodeText(text: string): string {
+  return text.replaceAll('~', '~t').replaceAll('%', '~p');
+}
+
+function decodeText(text: string): string {
+  return text.replaceAll('~p', '%').replaceAll('~t', '~');
+}
+
+function formatQueryParams({ collection, text, colors, order }: CaptureQuery): CaptureQueryParams {
+  return {
+    collection,
+    text: encodeText(text),
+    colors: colors.map((color) => color.slice(1)).join('-'),
+    order,
+  };
+}
+
+export function parseQueryParams({
+  collection,
+  text = '',
+  colors,
+  order,
+}: CaptureQueryParams): CaptureQuery {
+  const hexColors = colors?.split('-').map((digits) => `#${digits}`);
+  return {
+    collection: parseCollection(collection) ?? 'all',
+    text: decodeText(String(text)),
+    colors: searchColorsSchema.safeParse(hexColors).data ?? [],
+    order: order === 'oldest' ? 'oldest' : 'newest',
+  };
+}
+
+export function openCollection(collection: Collection): void {
+  router.navigate({ pathname: '/collection/[collection]', params: { collection } });
+}
+
+/** Shows the Search tab with `query` in place of its current search. */
+export function openSearch(query: Partial<CaptureQuery> = {}, savedSearchId = ''): void {
+  // A new `request` makes the screen adopt the query even when it equals the previous one.
+  const request = String(Date.now());
+  const params = { ...formatQueryParams(createCaptureQuery(query)), savedSearchId, request };
+  router.navigate({ pathname: '/search', params });
+}
+
+/** Opens `captureId`, with the other results of `query` beside it. */
+export function openViewer(query: CaptureQuery, captureId: string): void {
+  router.push({ pathname: '/viewer', params: { ...formatQueryParams(query), captureId } });
+}
+
+export function openSignIn(): void {
+  router.navigate('/sign-in');
+}
+
+/** Goes to the first screen when there is no previous one, as after opening a link. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
