@@ -35,7 +35,7 @@ function parseDirectory(argument: string): string {
   return directory;
 }
 
-export function parseLanguages(codes: string): string[] {
+function parseLanguages(codes: string): string[] {
   const languages = [...new Set(codes.split(/[,+]/).map((code) => code.trim()))];
   languages.forEach(resolveLanguageData);
   return languages;

@@ -23,8 +23,8 @@ export interface DesktopClientOptions {
 export interface DesktopClient {
   /** Resolves with the exit status and everything that the client printed. */
   exited: Promise<{ status: number | null; output: string }>;
-  /** Resolves once the client has printed `text`, and rejects if it exits first. */
-  waitForOutput(text: string): Promise<void>;
+  /** Resolves once the client has printed `text` `count` times, and rejects if it exits first. */
+  waitForOutput(text: string, count?: number): Promise<void>;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
@@ -72,8 +72,8 @@ export function startDesktopClient(options: DesktopClientOptions): DesktopClient
 
   return {
     exited,
-    async waitForOutput(text) {
-      while (!output.includes(text)) {
+    async waitForOutput(text, count = 1) {
+      while (output.split(text).length <= count) {
         const hasExited = await Promise.race([
           once(child, 'output').then(() => false),
           exited.then(() => true),

@@ -7,6 +7,8 @@ import type { TextLine } from './recognizeText';
 export interface Recognition {
   lines: TextLine[];
   descriptors: string[];
+  /** The worker's CPU time for this image, which the load of the machine hardly changes. */
+  cpuSeconds: number;
 }
 
 export interface RecognitionPool {
@@ -23,8 +25,7 @@ export function createRecognitionPool(languages: string[], workerCount: number):
   const pool = workerpool.pool(path.join(__dirname, 'worker.ts'), {
     maxWorkers: workerCount,
     workerType: 'process',
-    // The inherited arguments load the TypeScript runtime.
-    forkOpts: { execArgv: process.execArgv, serialization: 'advanced' },
+    forkOpts: { execArgv: ['--import', 'tsx'], serialization: 'advanced' },
   });
   return {
     recognize: async (bytes) =>

@@ -18,13 +18,13 @@ setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 let tesseract: Promise<Worker> | undefined;
 
 async function recognizeImage(bytes: Uint8Array, languages: string[]): Promise<Recognition> {
+  const startUsage = process.cpuUsage();
   tesseract ??= startTesseract(languages);
   const pixels = await decodeForAnalysis(bytes);
   const image = await decodeForRecognition(bytes, pixels);
-  return {
-    lines: await recognizeText(await tesseract, image),
-    descriptors: computeDescriptors(pixels),
-  };
+  const lines = await recognizeText(await tesseract, image);
+  const { user, system } = process.cpuUsage(startUsage);
+  return { lines, descriptors: computeDescriptors(pixels), cpuSeconds: (user + system) / 1e6 };
 }
 
 workerpool.worker({ recognizeImage });
