@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { LibraryGate } from '@/components/shell/LibraryGate';
+import { useHasLasted } from '@/components/status/useHasLasted';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
@@ -19,6 +20,9 @@ import { ShareForm } from './ShareForm';
 import { ShareRefusal } from './ShareRefusal';
 import { useLastPresent } from './useLastPresent';
 
+/** Most shares are copied sooner than this, and need no indicator. */
+const RECEIVING_DELAY_MS = 400;
+
 /** Asks about the newest share, which is the one that the user has just made. */
 export function ShareSheet(): ReactElement {
   const { t } = useTranslation();
@@ -27,9 +31,11 @@ export function ShareSheet(): ReactElement {
   const hasLibrary = useSessionStore((state) => state.library !== null);
   const isWritable = useReadOnlyReason() === null && hasLibrary;
 
+  const isReceiving = useHasLasted(receivingCount > 0, RECEIVING_DELAY_MS);
+
   const share = shares.at(-1);
-  const content = useLastPresent(share ?? (receivingCount > 0 ? 'receiving' : undefined));
-  const isDue = share ? isWritable || !isPostponed : receivingCount > 0;
+  const content = useLastPresent(share ?? (isReceiving ? 'receiving' : undefined));
+  const isDue = share ? isWritable || !isPostponed : isReceiving;
   const closeSheet = (): void => share && discardShare(files, share);
 
   return (
