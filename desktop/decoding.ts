@@ -20,7 +20,7 @@ function openImage(bytes: Uint8Array): Sharp {
 
 /** Returns the displayed size and the EXIF block. sharp can read these from HEIC too. */
 export async function readImageHeader(bytes: Uint8Array): Promise<ImageSize & { exif?: Buffer }> {
-  // The tiles of a phone's HEIC can exceed libheif's default limit on the number of items.
+  // The server checks every image first, so a decoder's own limits must not refuse it here.
   const { autoOrient, exif } = await sharp(bytes, {
     limitInputPixels: false,
     unlimited: true,
