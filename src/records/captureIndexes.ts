@@ -1,6 +1,6 @@
 import type { Capture } from '@/api/records';
 import type { SqlReader, Transaction } from '@/db/database';
-import { addPalettes, removePalettes } from '@/search/colorIndex';
+import { appendPalettes } from '@/search/paletteLog';
 import { addTextDocuments, listSearchFields, removeTextDocuments } from '@/search/textIndex';
 
 import { updateFacets, type FacetChange } from './facets';
@@ -19,7 +19,12 @@ export async function updateCaptureIndexes(
   await updateTiles(transaction, changes);
   await updateFacets(transaction, changes);
   await updateTextIndex(transaction, changes.filter(hasTextChanged));
-  await updateColorIndex(transaction, changes.filter(hasPaletteChanged));
+  await appendPalettes(
+    transaction,
+    changes
+      .filter(hasPaletteChanged)
+      .map(({ sortKey, current }) => ({ sortKey, palette: current?.palette ?? [] })),
+  );
   return new Map(listCurrent(changes).map(({ capture, sortKey }) => [capture.id, sortKey]));
 }
 
@@ -159,18 +164,6 @@ async function updateTextIndex(
       fields: listSearchFields(capture, tagNames),
     })),
   );
-}
-
-async function updateColorIndex(
-  transaction: Transaction,
-  changes: readonly FacetChange[],
-): Promise<void> {
-  const getPalette = ({ sortKey, capture }: KeyedCapture) => ({
-    sortKey,
-    palette: capture.palette,
-  });
-  await removePalettes(transaction, listPrevious(changes).map(getPalette));
-  await addPalettes(transaction, listCurrent(changes).map(getPalette));
 }
 
 /** Returns the names of the tags among `tagIds` that exist and are not deleted, by id. */

@@ -1,6 +1,6 @@
 import type { Lab } from '@/images/lab';
 
-/** The edge of one cell, in CIELAB units. Stored rows depend on it. */
+/** The edge of one cell, in CIELAB units. */
 const CELL_SIZE = 10;
 /** Cells along each axis, centered on zero: enough for sRGB plus any search radius. */
 const CELLS_PER_AXIS = 32;

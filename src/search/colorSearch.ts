@@ -1,49 +1,85 @@
-import type { SqlReader } from '@/db/database';
+import PQueue from 'p-queue';
+
+import type { Database } from '@/db/database';
+import { selectColumn, type SqlFragment } from '@/db/sql';
 import { convertHexToLab } from '@/images/lab';
-import type { SqlValue } from '@/services/types';
 
-import { listCellsWithin } from './colorCells';
+import { ColorIndex } from './colorIndex';
+import { createColorRanking, type ColorRanking } from './colorRanking';
+import { createLruCache } from './lruCache';
+import { readPalettesAfter } from './paletteLog';
 
-export interface SqlFragment {
-  sql: string;
-  parameters: SqlValue[];
+/** Small enough that indexing one batch does not delay input, nor its query other queries. */
+const PALETTES_PER_BATCH = 1000;
+/** Enough for the list on screen and a few saved searches. */
+const MAX_CACHE_SIZE = 8;
+
+interface ColorSearch {
+  /** Reads the palettes that the index lacks, which the first search would otherwise wait for. */
+  loadIndex(): Promise<void>;
+  /** `candidates`, unless null, is a row source with the only `sort_key` values to rank. */
+  rankCaptures(colors: readonly string[], candidates: SqlFragment | null): Promise<ColorRanking>;
 }
 
-/** A palette color at this CIE76 distance from a query color, or farther, adds nothing. */
-const MAX_DELTA_E = 30;
-/** Scores are summed as integers, so that equal palettes tie in any order of addition. */
-const SCORE_SCALE = 1e9;
+const colorSearches = new WeakMap<Database, ColorSearch>();
 
-function selectScores(color: string): SqlFragment {
-  const lab = convertHexToLab(color);
+/** Returns the color search of a database, whose index stays in memory as long as it does. */
+export function getColorSearch(database: Database): ColorSearch {
+  const colorSearch = colorSearches.get(database) ?? createColorSearch(database);
+  colorSearches.set(database, colorSearch);
+  return colorSearch;
+}
+
+function createColorSearch(database: Database): ColorSearch {
+  const queue = new PQueue({ concurrency: 1 });
+  const index = new ColorIndex();
+  const getCachedScores = createLruCache<Float64Array>(MAX_CACHE_SIZE);
+  const getCachedRanking = createLruCache<ColorRanking>(MAX_CACHE_SIZE);
+  let lastEntryId = 0;
+
+  async function updateIndex(): Promise<void> {
+    for (;;) {
+      const entries = await readPalettesAfter(database, lastEntryId, PALETTES_PER_BATCH);
+      for (const entry of entries) index.addPalette(entry);
+      lastEntryId = entries.at(-1)?.[0] ?? lastEntryId;
+      if (entries.length < PALETTES_PER_BATCH) return;
+    }
+  }
+
+  /** Users add colors one at a time, so the sum for all but the last is usually cached. */
+  async function getScores(colors: readonly string[]): Promise<Float64Array> {
+    const lastColor = colors.at(-1);
+    if (lastColor === undefined) return new Float64Array(index.sortKeys.length);
+    return getCachedScores(JSON.stringify([lastEntryId, colors]), async () => {
+      const scores = (await getScores(colors.slice(0, -1))).slice();
+      await index.addScores(convertHexToLab(lastColor), scores);
+      return scores;
+    });
+  }
+
+  async function listSlots(candidates: SqlFragment): Promise<number[]> {
+    const sortKeys = await selectColumn<number>(database, 'sort_key', candidates);
+    return sortKeys.map((sortKey) => index.getSlot(sortKey)).filter((slot) => slot !== undefined);
+  }
+
+  function getRanking(
+    colors: readonly string[],
+    candidates: SqlFragment | null,
+  ): Promise<ColorRanking> {
+    const revision = database.getRevision('capture') + database.getRevision('tag');
+    return getCachedRanking(JSON.stringify([revision, colors, candidates]), async () => {
+      await updateIndex();
+      const [slots, scores] = await Promise.all([
+        candidates && listSlots(candidates),
+        getScores(colors),
+      ]);
+      return createColorRanking(index, scores, slots);
+    });
+  }
+
   return {
-    sql: `SELECT sort_key, CAST(weight * (1 - delta_e / ${MAX_DELTA_E}) * ${SCORE_SCALE} AS INTEGER) AS score
-          FROM (
-            SELECT sort_key, weight, sqrt(pow(l - ?, 2) + pow(a - ?, 2) + pow(b - ?, 2)) AS delta_e
-            FROM capture_colors WHERE cell IN (SELECT value FROM json_each(?))
-          )
-          WHERE delta_e < ${MAX_DELTA_E} AND weight > 0`,
-    parameters: [lab.l, lab.a, lab.b, JSON.stringify(listCellsWithin(lab, MAX_DELTA_E))],
+    loadIndex: () => queue.add(updateIndex),
+    rankCaptures: (colors, candidates) =>
+      queue.add(() => getRanking(colors, candidates), { throwOnTimeout: true }),
   };
-}
-
-/**
- * Returns the sort keys of the captures with a positive score for `colors`, best first and newest
- * first among equals. `candidates`, if given, selects the only sort keys to consider.
- */
-export async function rankByColors(
-  reader: SqlReader,
-  colors: readonly string[],
-  candidates: SqlFragment | null,
-): Promise<number[]> {
-  const scores = colors.map(selectScores);
-  const [row] = await reader.query<{ sort_keys: string }>(
-    `SELECT json_group_array(sort_key) AS sort_keys FROM (
-       SELECT sort_key FROM (${scores.map(({ sql }) => sql).join(' UNION ALL ')})
-       ${candidates ? `WHERE +sort_key IN (${candidates.sql})` : ''}
-       GROUP BY sort_key ORDER BY sum(score) DESC, sort_key DESC
-     )`,
-    [...scores.flatMap(({ parameters }) => parameters), ...(candidates?.parameters ?? [])],
-  );
-  return JSON.parse(row?.sort_keys ?? '[]') as number[];
 }

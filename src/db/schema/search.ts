@@ -9,15 +9,11 @@ export const SEARCH_SCHEMA = `
     tokenize = 'ascii'
   );
 
-  -- Palette colors in CIELAB, clustered by the cube of that space which contains them.
-  CREATE TABLE capture_colors (
-    cell INTEGER NOT NULL,
-    sort_key INTEGER NOT NULL,
-    palette_index INTEGER NOT NULL,
-    l REAL NOT NULL,
-    a REAL NOT NULL,
-    b REAL NOT NULL,
-    weight REAL NOT NULL,
-    PRIMARY KEY (cell, sort_key, palette_index)
-  ) WITHOUT ROWID;
+  -- The latest palette of each sort_key, in order of change, so that the color index in memory
+  -- catches up by reading the entries after the last one that it has.
+  CREATE TABLE palette_log (
+    entry_id INTEGER PRIMARY KEY AUTOINCREMENT,
+    sort_key INTEGER NOT NULL UNIQUE,
+    palette TEXT NOT NULL
+  );
 `;

@@ -1,5 +1,6 @@
 import type { Board } from '@/api/records';
 import type { Database, SqlReader } from '@/db/database';
+import { selectValues } from '@/db/sql';
 import { selectRecords } from '@/records/store';
 
 import { listFacets } from './facets';
@@ -47,10 +48,7 @@ export function listBoardSummaries(database: Database): Promise<BoardSummary[]> 
        ORDER BY cover.sort_key DESC`,
       [JSON.stringify(boards.map((board) => board.id))],
     );
-    const tiles = await selectTiles(reader, {
-      sql: 'SELECT value FROM json_each(?)',
-      parameters: [JSON.stringify(covers.map((cover) => cover.sort_key))],
-    });
+    const tiles = await selectTiles(reader, selectValues(covers.map((cover) => cover.sort_key)));
     const tilesByKey = new Map(tiles.map((tile) => [tile.sortKey, tile]));
     const summaries = new Map<string, BoardSummary>(
       boards.map((board) => [

@@ -1,96 +1,74 @@
 import type { Database, SqlReader } from '@/db/database';
-import type { SqlFragment } from '@/search/colorSearch';
+import { selectColumn, selectValues, type SqlFragment } from '@/db/sql';
+import type { ColorRanking } from '@/search/colorRanking';
 
 import type { CaptureQuery } from '../collections';
 import { createResultSource, getColorRanking, hasTextFilter } from './resultSets';
-import { selectTiles, type CaptureTile } from './tiles';
+import { listTilesById, listTilesBySortKey, selectTiles, type CaptureTile } from './tiles';
+
+const NO_LIMIT = -1;
 
 /** Up to `limit` consecutive results: from an index, or next to the tile with a `sortKey`. */
 export type PageRequest = { limit: number } & (
   { index: number } | { after: number } | { before: number }
 );
 
-export function countCaptures(database: Database, query: CaptureQuery): Promise<number> {
-  return database.read(async (reader) => {
-    if (query.colors.length > 0) return (await getColorRanking(database, reader, query)).length;
-    if (hasTextFilter(query)) return countRows(reader, createResultSource(query));
-    return countRows(
-      reader,
-      { sql: 'facets WHERE key = ?', parameters: [query.collection] },
-      'sum(capture_count)',
-    );
-  });
+export async function countCaptures(database: Database, query: CaptureQuery): Promise<number> {
+  if (query.colors.length > 0) return (await getColorRanking(database, query)).count;
+  if (hasTextFilter(query)) return countRows(database, createResultSource(query));
+  const [facet] = await database.query<{ capture_count: number }>(
+    'SELECT capture_count FROM facets WHERE key = ?',
+    [query.collection],
+  );
+  return facet?.capture_count ?? 0;
 }
 
 /** Returns one page of the query's results, in the query's order. */
-export function listTiles(
+export async function listTiles(
   database: Database,
   query: CaptureQuery,
   page: PageRequest,
 ): Promise<CaptureTile[]> {
-  return database.read(async (reader) => {
-    if (query.colors.length === 0) {
-      const tiles = await selectTiles(reader, selectDatePage(query, page));
-      const sign = query.order === 'newest' ? -1 : 1;
-      return tiles.sort((first, second) => sign * (first.sortKey - second.sortKey));
-    }
-    const sortKeys = sliceRanking(await getColorRanking(database, reader, query), page);
-    const tiles = await selectTiles(reader, {
-      sql: 'SELECT value FROM json_each(?)',
-      parameters: [JSON.stringify(sortKeys)],
-    });
-    const tilesByKey = new Map(tiles.map((tile) => [tile.sortKey, tile]));
-    return sortKeys.flatMap((sortKey) => tilesByKey.get(sortKey) ?? []);
-  });
+  if (query.colors.length > 0) {
+    return listTilesBySortKey(database, sliceRanking(await getColorRanking(database, query), page));
+  }
+  const tiles = await selectTiles(database, selectDatePage(query, page));
+  const sign = query.order === 'newest' ? -1 : 1;
+  return tiles.sort((first, second) => sign * (first.sortKey - second.sortKey));
 }
 
 /** Returns the index of a capture among the query's results, or null when it is not one of them. */
-export function findCaptureIndex(
+export async function findCaptureIndex(
   database: Database,
   query: CaptureQuery,
   captureId: string,
 ): Promise<number | null> {
+  const [tile] = await listTilesById(database, [captureId]);
+  if (!tile) return null;
+  const { sortKey } = tile;
+  if (query.colors.length > 0) return (await getColorRanking(database, query)).findIndex(sortKey);
   return database.read(async (reader) => {
-    const [row] = await reader.query<{ sort_key: number | null }>(
-      "SELECT sort_key FROM records WHERE entity = 'capture' AND id = ?",
-      [captureId],
-    );
-    const sortKey = row?.sort_key ?? null;
-    if (sortKey === null) return null;
-    if (query.colors.length > 0) {
-      const index = (await getColorRanking(database, reader, query)).indexOf(sortKey);
-      return index < 0 ? null : index;
-    }
     if ((await countRows(reader, compareSortKey(query, '=', sortKey))) === 0) return null;
     return countRows(reader, compareSortKey(query, query.order === 'newest' ? '>' : '<', sortKey));
   });
 }
 
 /** Returns the id of every result, in the query's order. */
-export function listCaptureIds(database: Database, query: CaptureQuery): Promise<string[]> {
-  return database.read(async (reader) => {
-    const sortKeys =
-      query.colors.length === 0
-        ? selectDatePage(query, { index: 0, limit: -1 })
-        : {
-            sql: 'SELECT value AS sort_key FROM json_each(?)',
-            parameters: [JSON.stringify(await getColorRanking(database, reader, query))],
-          };
-    const [row] = await reader.query<{ ids: string }>(
-      `SELECT json_group_array(id) AS ids FROM (${sortKeys.sql}) CROSS JOIN captures USING (sort_key)`,
-      sortKeys.parameters,
-    );
-    return JSON.parse(row?.ids ?? '[]') as string[];
+export async function listCaptureIds(database: Database, query: CaptureQuery): Promise<string[]> {
+  const { sql, parameters } =
+    query.colors.length > 0
+      ? selectValues((await getColorRanking(database, query)).listSortKeys(0, Infinity))
+      : selectDatePage(query, { index: 0, limit: NO_LIMIT });
+  // CROSS JOIN makes the left side the outer loop, which keeps its order.
+  return selectColumn(database, 'id', {
+    sql: `(${sql}) CROSS JOIN captures ON sort_key = value`,
+    parameters,
   });
 }
 
-async function countRows(
-  reader: SqlReader,
-  source: SqlFragment,
-  aggregate = 'count(*)',
-): Promise<number> {
-  const [row] = await reader.query<{ row_count: number | null }>(
-    `SELECT ${aggregate} AS row_count FROM ${source.sql}`,
+async function countRows(reader: SqlReader, source: SqlFragment): Promise<number> {
+  const [row] = await reader.query<{ row_count: number }>(
+    `SELECT count(*) AS row_count FROM ${source.sql}`,
     source.parameters,
   );
   return row?.row_count ?? 0;
@@ -116,16 +94,15 @@ function selectDatePage(query: CaptureQuery, page: PageRequest): SqlFragment {
       ? createResultSource(query)
       : compareSortKey(query, isDescending ? '<' : '>', 'after' in page ? page.after : page.before);
   return {
-    sql: `SELECT sort_key FROM ${sql} ORDER BY sort_key ${isDescending ? 'DESC' : 'ASC'} LIMIT ? OFFSET ?`,
+    sql: `SELECT sort_key AS value FROM ${sql} ORDER BY sort_key ${isDescending ? 'DESC' : 'ASC'} LIMIT ? OFFSET ?`,
     parameters: [...parameters, page.limit, 'index' in page ? page.index : 0],
   };
 }
 
-function sliceRanking(ranking: readonly number[], page: PageRequest): number[] {
-  if ('index' in page) return ranking.slice(page.index, page.index + page.limit);
-  const cursorIndex = ranking.indexOf('after' in page ? page.after : page.before);
-  if (cursorIndex < 0) return [];
-  return 'after' in page
-    ? ranking.slice(cursorIndex + 1, cursorIndex + 1 + page.limit)
-    : ranking.slice(Math.max(0, cursorIndex - page.limit), cursorIndex);
+function sliceRanking(ranking: ColorRanking, page: PageRequest): number[] {
+  if ('index' in page) return ranking.listSortKeys(page.index, page.index + page.limit);
+  const cursorIndex = ranking.findIndex('after' in page ? page.after : page.before);
+  if (cursorIndex === null) return [];
+  const start = 'after' in page ? cursorIndex + 1 : cursorIndex - page.limit;
+  return ranking.listSortKeys(start, start + page.limit);
 }

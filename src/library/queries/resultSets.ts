@@ -1,5 +1,7 @@
-import type { Database, SqlReader } from '@/db/database';
-import { rankByColors, type SqlFragment } from '@/search/colorSearch';
+import type { Database } from '@/db/database';
+import type { SqlFragment } from '@/db/sql';
+import type { ColorRanking } from '@/search/colorRanking';
+import { getColorSearch } from '@/search/colorSearch';
 import { createMatchExpression } from '@/search/textIndex';
 import { tokenizeQuery } from '@/search/tokenizer';
 
@@ -7,14 +9,6 @@ import type { CaptureQuery } from '../collections';
 
 const FROM_FACET = 'facet_members WHERE facet_id = (SELECT facet_id FROM facets WHERE key = ?)';
 const FROM_TEXT = '(SELECT rowid AS sort_key FROM capture_text WHERE capture_text MATCH ?)';
-
-/** Enough for the list on screen, the viewer above it and a few saved searches. */
-const MAX_CACHED_RANKING_COUNT = 8;
-
-const rankingCaches = new WeakMap<
-  Database,
-  { revision: number; rankings: Map<string, number[]> }
->();
 
 export function hasTextFilter(query: CaptureQuery): boolean {
   return tokenizeQuery(query.text).length > 0;
@@ -36,30 +30,10 @@ export function createResultSource({ collection, text }: CaptureQuery): SqlFragm
   };
 }
 
-/** Returns the sort keys of a color query's results in score order, cached until captures change. */
-export async function getColorRanking(
-  database: Database,
-  reader: SqlReader,
-  query: CaptureQuery,
-): Promise<readonly number[]> {
-  const revision = database.getRevision('capture') + database.getRevision('tag');
-  let cache = rankingCaches.get(database);
-  if (cache?.revision !== revision) {
-    cache = { revision, rankings: new Map() };
-    rankingCaches.set(database, cache);
-  }
-  const source = createResultSource(query);
-  const cacheKey = JSON.stringify([source, query.colors]);
+export function getColorRanking(database: Database, query: CaptureQuery): Promise<ColorRanking> {
   const isFiltered = query.collection !== 'all' || hasTextFilter(query);
-  const candidates = { ...source, sql: `SELECT sort_key FROM ${source.sql}` };
-  const ranking =
-    cache.rankings.get(cacheKey) ??
-    (await rankByColors(reader, query.colors, isFiltered ? candidates : null));
-
-  // A Map iterates in insertion order, so its first key is the least recently used.
-  cache.rankings.delete(cacheKey);
-  cache.rankings.set(cacheKey, ranking);
-  const [oldestKey = ''] = cache.rankings.keys();
-  if (cache.rankings.size > MAX_CACHED_RANKING_COUNT) cache.rankings.delete(oldestKey);
-  return ranking;
+  return getColorSearch(database).rankCaptures(
+    query.colors,
+    isFiltered ? createResultSource(query) : null,
+  );
 }

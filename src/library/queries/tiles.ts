@@ -1,6 +1,6 @@
 import type { Capture } from '@/api/records';
 import type { SqlReader } from '@/db/database';
-import type { SqlFragment } from '@/search/colorSearch';
+import { selectColumn, selectValues, type SqlFragment } from '@/db/sql';
 
 /** What a grid needs to draw one capture. */
 export interface CaptureTile extends Pick<
@@ -40,16 +40,21 @@ const TILE_JSON = `json_object(
 )`;
 
 /** Returns the tiles of the captures whose sort keys `sortKeys` selects, in no particular order. */
-export async function selectTiles(
+export function selectTiles(reader: SqlReader, sortKeys: SqlFragment): Promise<CaptureTile[]> {
+  return selectColumn(reader, TILE_JSON, {
+    ...sortKeys,
+    sql: `captures WHERE sort_key IN (${sortKeys.sql})`,
+  });
+}
+
+/** Returns the tiles of those of `sortKeys` that are in use, in that order. */
+export async function listTilesBySortKey(
   reader: SqlReader,
-  sortKeys: SqlFragment,
+  sortKeys: readonly number[],
 ): Promise<CaptureTile[]> {
-  // One JSON string crosses the native bridge faster than fifteen values for each row.
-  const [row] = await reader.query<{ tiles: string }>(
-    `SELECT json_group_array(${TILE_JSON}) AS tiles FROM captures WHERE sort_key IN (${sortKeys.sql})`,
-    sortKeys.parameters,
-  );
-  return JSON.parse(row?.tiles ?? '[]') as CaptureTile[];
+  const tiles = await selectTiles(reader, selectValues(sortKeys));
+  const tilesByKey = new Map(tiles.map((tile) => [tile.sortKey, tile]));
+  return sortKeys.flatMap((sortKey) => tilesByKey.get(sortKey) ?? []);
 }
 
 /** Returns the tiles of those of `captureIds` that exist and are not deleted, in that order. */
