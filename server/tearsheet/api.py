@@ -1,6 +1,8 @@
 """Registers the routes and describes them in OpenAPI."""
 
-from flask import Flask, Response
+from contextlib import suppress
+
+from flask import Flask, Response, request
 from flask_smorest import Api
 
 from tearsheet import health
@@ -9,8 +11,11 @@ from tearsheet.assets import routes as asset_routes
 from tearsheet.changes import routes as change_routes
 from tearsheet.changes.schemas import register_record_components
 from tearsheet.errors import ApiErrorSchema, register_error_handlers
+from tearsheet.version import VERSION
 
 DEFAULT_MAX_BODY_BYTE_COUNT = 16 * 1024
+MAX_DISCARDED_BYTE_COUNT = 128 * 1024 * 1024
+DISCARD_CHUNK_BYTE_COUNT = 64 * 1024
 
 
 class TearsheetApi(Api):
@@ -23,10 +28,29 @@ def add_default_headers(response: Response) -> Response:
     return response
 
 
+def discard_refused_body(response: Response) -> Response:
+    """Read the rest of a refused body once the response has been sent.
+
+    gunicorn would close the connection, and a client that is still sending would then see a
+    network error, which it retries, instead of the refusal.
+    """
+    stream = request.input_stream
+
+    def discard_body() -> None:
+        with suppress(OSError):
+            for _ in range(MAX_DISCARDED_BYTE_COUNT // DISCARD_CHUNK_BYTE_COUNT):
+                if not stream.read(DISCARD_CHUNK_BYTE_COUNT):
+                    return
+
+    if response.status_code >= 400 and request.environ.get("wsgi.input_terminated"):
+        response.call_on_close(discard_body)
+    return response
+
+
 def init_api(app: Flask) -> None:
     app.config.update(
         API_TITLE="Tearsheet API",
-        API_VERSION=health.VERSION,
+        API_VERSION=VERSION,
         OPENAPI_VERSION="3.1.0",
         API_SPEC_OPTIONS={"security": [{"bearerToken": []}]},
         MAX_CONTENT_LENGTH=DEFAULT_MAX_BODY_BYTE_COUNT,
@@ -38,3 +62,4 @@ def init_api(app: Flask) -> None:
         api.register_blueprint(module.blueprint)
     register_error_handlers(app)
     app.after_request(add_default_headers)
+    app.after_request(discard_refused_body)

@@ -1,7 +1,7 @@
 """The flask-smorest blueprint of this API: request parsing and documented errors."""
 
 from collections.abc import Callable
-from typing import Any, NoReturn, TypeVar, cast
+from typing import Any, NoReturn, TypeVar
 
 import flask_smorest
 from flask import Request
@@ -19,6 +19,10 @@ class RequestParser(FlaskParser):
         if not req.is_json:
             raise ApiError(415, "unsupported_media_type", "Content-Type must be application/json.")
         try:
+            req.get_data()
+            # Werkzeug cuts a chunked body off at the limit without an error.
+            if "Transfer-Encoding" in req.headers and req.input_stream.read(1):
+                raise RequestEntityTooLarge
             return req.get_json()
         except RequestEntityTooLarge as error:
             message = f"The request body exceeds {req.max_content_length} bytes."
@@ -41,7 +45,7 @@ class Blueprint(flask_smorest.Blueprint):
         def decorate(view: View) -> View:
             for status in statuses:
                 document = self.alt_response(status, schema=ApiErrorSchema, description="Error")
-                view = cast(View, document(view))
+                view = document(view)
             return view
 
         return decorate

@@ -1,13 +1,10 @@
-from importlib.metadata import version
-
 from marshmallow import Schema, fields
 
 from tearsheet.accounts.authentication import allow_anonymous
 from tearsheet.blueprint import Blueprint
 from tearsheet.fields import Choice
 from tearsheet.settings import get_settings
-
-VERSION = version("tearsheet")
+from tearsheet.version import VERSION
 
 blueprint = Blueprint("health", __name__)
 

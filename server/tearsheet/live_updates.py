@@ -64,7 +64,7 @@ def init_live_updates(app: Flask, settings: Settings) -> None:
         app,
         async_mode="threading",
         message_queue=settings.message_queue_url,
-        cors_allowed_origins=is_origin_allowed,
+        cors_allowed_origins=is_origin_allowed,  # type: ignore[arg-type]
         max_http_buffer_size=MAX_PACKET_BYTE_COUNT,
     )
     socketio.on_event("connect", accept_connection)

@@ -19,14 +19,15 @@ PURGE_INTERVAL = timedelta(hours=1)
 def get_broker_configuration(settings: Settings) -> dict[str, Any]:
     if settings.broker_url:
         return {"broker_url": settings.broker_url}
-    message_directory = settings.data_directory / "queue" / "messages"
+    message_directory = settings.data_directory / "queue"
     message_directory.mkdir(parents=True, exist_ok=True)
     return {
-        "broker_url": "filesystem://",
+        "broker_url": "filesystem://localhost//",
+        "broker_transport": "tearsheet.file_transport:FileTransport",
         "broker_transport_options": {
             "data_folder_in": str(message_directory),
             "data_folder_out": str(message_directory),
-            "control_folder": str(settings.data_directory / "queue" / "control"),
+            "control_folder": str(message_directory),
             "polling_interval": 0.2,
         },
     }

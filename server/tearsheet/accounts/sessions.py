@@ -41,7 +41,10 @@ def create_session(email: str, password: str, device_name: str) -> DeviceSession
 
 def create_token(session: DeviceSession) -> str:
     claims = {"sid": session.id}
-    return create_access_token(session.account_id, additional_claims=claims, expires_delta=False)
+    token: str = create_access_token(
+        session.account_id, additional_claims=claims, expires_delta=False
+    )
+    return token
 
 
 def list_sessions(account_id: str) -> Sequence[DeviceSession]:

@@ -91,8 +91,26 @@ def get_orientation(image: Image.Image) -> int | None:
     return None
 
 
+def require_complete_heif(path: Path) -> None:
+    """Raise if the media data box ends past the file's end. libheif decodes such a file anyway."""
+    file_size = path.stat().st_size
+    offset = 0
+    with path.open("rb") as file:
+        while offset + 16 <= file_size:
+            file.seek(offset)
+            size, box_type, extended_size = struct.unpack(">I4sQ", file.read(16))
+            box_size = extended_size if size == 1 else size
+            offset += box_size
+            if offset > file_size:
+                raise EOFError(f"The {box_type!r} box is truncated.")
+            if box_type == b"mdat" or box_size == 0:  # Size 0 means "to the end".
+                return
+
+
 def inspect_image(path: Path) -> ImageProperties:
     with open_image(path) as image:
+        if image.format == "HEIF":
+            require_complete_heif(path)
         is_sideways = get_orientation(image) in SIDEWAYS_ORIENTATIONS
         properties = ImageProperties(
             media_type=MEDIA_TYPES[str(image.format)],

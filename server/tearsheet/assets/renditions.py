@@ -16,7 +16,7 @@ MAX_ASPECT_RATIO = 2.2
 MAX_THUMB_WIDTH = 540
 MAX_SIDE_LENGTH = 4096
 # Segments are rendered in groups: one decode serves many, and a 1-pixel-wide image stays cheap.
-SEGMENT_GROUP_SIZE = 32
+SEGMENT_GROUP_SIZE = 8
 
 
 @dataclass(frozen=True)

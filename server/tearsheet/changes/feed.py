@@ -6,6 +6,7 @@ log order picks it up. A token thus never covers a record newer than the log ent
 """
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
@@ -17,11 +18,12 @@ from tearsheet.database import db
 from tearsheet.errors import ApiError
 
 MAX_PAGE_BYTE_COUNT = 16 * 1024 * 1024
-TOKEN_PATTERN = re.compile(r"[0-9]{1,18}_[0-9]{1,18}(?:(?:_-?[0-9]{1,18}){3})?")
+FETCH_ROW_COUNT = 50
+TOKEN_PATTERN = re.compile(r"[0-9]{1,18}_[0-9]{1,18}(?:(?:_-?[0-9]{1,18}){4})?")
 DISPLAY_ORDER = (Record.feed_group, Record.sort_key, Record.sequence)
 BEFORE_FIRST_RECORD = (-1, 0, 0)
 
-Cursor = tuple[int, ...]
+Cursor = Sequence[int]
 
 
 @dataclass(frozen=True)
@@ -37,34 +39,45 @@ def has_records(account_id: str) -> bool:
 
 def read_page(account_id: str, token: str | None, limit: int) -> FeedPage:
     if not token:
-        return read_first_sync(account_id, log.get_head(account_id), BEFORE_FIRST_RECORD, limit)
-    position, cursor = parse_token(account_id, token)
-    if cursor:
-        return read_first_sync(account_id, position, cursor, limit)
-    return read_log(account_id, position, limit)
+        head = log.get_head(account_id)
+        return read_first_sync(account_id, head, BEFORE_FIRST_RECORD, None, limit)
+    position, *progress = parse_token(account_id, token)
+    if not progress:
+        return read_log(account_id, position, limit)
+    known_count, *cursor = progress
+    return read_first_sync(account_id, position, cursor, known_count, limit)
 
 
-def parse_token(account_id: str, token: str) -> tuple[int, Cursor]:
+def parse_token(account_id: str, token: str) -> list[int]:
+    """Return the position and, during a first sync, the undelivered count and the cursor."""
     if TOKEN_PATTERN.fullmatch(token):
-        position, nonce, *cursor = map(int, token.split("_"))
+        position, nonce, *progress = map(int, token.split("_"))
         if log.find_nonce(account_id, position) == nonce:
-            return position, tuple(cursor)
+            return [position, *progress]
     message = "token does not name an entry of this account's change log. Sync from the start."
     raise ApiError(410, "token_expired", message)
 
 
-def format_token(account_id: str, position: int, cursor: Cursor = ()) -> str:
-    return "_".join(map(str, (position, log.find_nonce(account_id, position), *cursor)))
+def format_token(account_id: str, position: int, *progress: int) -> str:
+    return "_".join(map(str, (position, log.find_nonce(account_id, position), *progress)))
 
 
-def read_first_sync(account_id: str, position: int, cursor: Cursor, limit: int) -> FeedPage:
+def read_first_sync(
+    account_id: str, position: int, cursor: Cursor, known_count: int | None, limit: int
+) -> FeedPage:
     query = select_records(account_id).where(is_undelivered(position, cursor))
     rows = fetch_rows(query.order_by(*DISPLAY_ORDER).limit(limit))
+    newer_count = count_records(account_id, Record.sequence > position)
+    undelivered_count = 0
     if rows:
         cursor = (rows[-1].feed_group, rows[-1].sort_key, rows[-1].sequence)
-    undelivered_count = count_records(account_id, is_undelivered(position, cursor))
-    token = format_token(account_id, position, cursor if undelivered_count else ())
-    newer_count = count_records(account_id, Record.sequence > position)
+        # Counting scans the index, so the previous page's count is reused until a record changes.
+        if known_count is None or newer_count:
+            undelivered_count = count_records(account_id, is_undelivered(position, cursor))
+        else:
+            undelivered_count = max(0, known_count - len(rows))
+    progress = (undelivered_count, *cursor) if undelivered_count else ()
+    token = format_token(account_id, position, *progress)
     return FeedPage(format_entries(rows), token, undelivered_count + newer_count)
 
 
@@ -94,7 +107,7 @@ def fetch_rows(query: Select[*tuple[Any, ...]]) -> list[Row[*tuple[Any, ...]]]:
     rows = []
     byte_count = 0
     with db.session.connection().execute(query) as result:
-        for row in result:
+        for row in result.yield_per(FETCH_ROW_COUNT):
             rows.append(row)
             byte_count += len(row[1])
             if byte_count >= MAX_PAGE_BYTE_COUNT:

@@ -1,8 +1,8 @@
-import gzip
 import json
 from typing import Any
 
 from flask import Response, request
+from isal import igzip
 
 from tearsheet.accounts.authentication import get_identity
 from tearsheet.blueprint import Blueprint
@@ -30,7 +30,7 @@ def create_json_response(body: bytes) -> Response:
     response = Response(body, mimetype="application/json")
     response.vary.add("Accept-Encoding")
     if len(body) >= MIN_COMPRESSED_BYTE_COUNT and request.accept_encodings["gzip"]:
-        response.set_data(gzip.compress(body, compresslevel=1))
+        response.set_data(igzip.compress(body, compresslevel=1))
         response.content_encoding = "gzip"
     return response
 

@@ -48,15 +48,14 @@ class WorkingSet:
         self.versions: dict[RecordKey, RecordVersion] = {}
         self.changed_versions: dict[RecordKey, RecordVersion] = {}
 
-    def load(self, *conditions: ColumnElement[bool]) -> list[RecordVersion]:
+    def load(self, *conditions: ColumnElement[bool]) -> None:
         """Read the account's records that match `conditions`. Call it before any `put`."""
         query = select(
             Record.entity, Record.body, Record.deleted_at, Record.deleted_with, Record.is_erased
         ).where(Record.account_id == self.account_id, *conditions)
-        rows = db.session.execute(query)
-        loaded = [RecordVersion(entity, json.loads(body), *state) for entity, body, *state in rows]
-        self.versions.update((version.key, version) for version in loaded)
-        return loaded
+        for entity, body, deleted_at, deleted_with, is_erased in db.session.execute(query):
+            version = RecordVersion(entity, json.loads(body), deleted_at, deleted_with, is_erased)
+            self.versions[version.key] = version
 
     def load_keys(self, keys: Iterable[RecordKey]) -> None:
         ids_by_entity: dict[str, set[str]] = {}
