@@ -16,4 +16,10 @@ export const SEARCH_SCHEMA = `
     sort_key INTEGER NOT NULL UNIQUE,
     palette TEXT NOT NULL
   );
+
+  -- Local to the device. The rowid ascends with the time of last use.
+  CREATE TABLE recent_searches (
+    key TEXT NOT NULL UNIQUE,
+    query TEXT NOT NULL
+  );
 `;
