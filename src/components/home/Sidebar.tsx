@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NewBoardButton } from '@/components/boards/NewBoardButton';
+import { useActiveSavedSearch } from '@/components/search/useSavedSearches';
 import { SyncBadge } from '@/components/status/SyncBadge';
 import { SyncStatusLine } from '@/components/status/SyncStatusLine';
 import { useSyncRefresh } from '@/components/status/useSyncRefresh';
@@ -12,6 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { openSearch } from '@/navigation/routes';
 import { toggleSidebar, useSidebar } from '@/navigation/useSidebar';
 import { createStylesHook, layout, radius, spacing } from '@/theme';
 
@@ -25,6 +27,7 @@ export function Sidebar(): ReactElement {
   const insets = useSafeAreaInsets();
   const pathname = usePathname();
   const activeCollection = useActiveCollection();
+  const isSavedSearchActive = useActiveSavedSearch() !== undefined;
   const refreshProps = useSyncRefresh();
   const { isCollapsible } = useSidebar();
 
@@ -64,8 +67,8 @@ export function Sidebar(): ReactElement {
         )}
       </View>
       <Touchable
-        onPress={() => router.navigate('/search')}
-        style={[styles.search, pathname === '/search' && styles.selected]}
+        onPress={() => (isSavedSearchActive ? openSearch() : router.navigate('/search'))}
+        style={[styles.search, pathname === '/search' && !isSavedSearchActive && styles.selected]}
       >
         <Icon name="search" />
         <Text variant="row" color="textMuted">

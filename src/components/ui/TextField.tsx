@@ -14,6 +14,7 @@ export interface TextFieldProps extends InputProps {
   /** Keeps `label` for screen readers only, as in a search field. */
   isLabelHidden?: boolean;
   icon?: IconName;
+  leading?: ReactNode;
   trailing?: ReactNode;
   hint?: string;
   error?: string;
@@ -23,6 +24,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   icon,
+  leading,
   trailing,
   hint,
   error,
@@ -48,6 +50,7 @@ export function TextField({
       )}
       <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
         {icon && <Icon name={icon} />}
+        {leading}
         <Input
           aria-label={label}
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
