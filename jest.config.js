@@ -21,6 +21,7 @@ const TRANSFORMED_PACKAGES = [
   'htmlparser2',
   'p-queue',
   'p-timeout',
+  'pretty-bytes',
   'react-native',
   'standard-navigation',
 ];

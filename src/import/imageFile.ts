@@ -25,7 +25,9 @@ export async function checkImageFile(
   const byteSize = await files.getByteSize(path);
   if (!byteSize) return 'unreadable';
   if (byteSize > MAX_IMAGE_BYTES) return 'tooLarge';
-  const format = detectImageFormat(await files.readBytes(path, FORMAT_HEADER_BYTES));
+  const format = detectImageFormat(
+    await files.readUriBytes(files.getUri(path), FORMAT_HEADER_BYTES),
+  );
   return format ? null : 'unsupportedFormat';
 }
 

@@ -169,3 +169,19 @@ test('a 790 x 36,000 screenshot has a thumbnail of its top and legible segments,
   const lastSegment = await loadRendition(`${capture.assetRef}.segment-20`);
   expect(await lastSegment.metadata()).toMatchObject({ width: 790, height: 1240 });
 });
+
+test.each(['gif', 'webp'] as const)(
+  'the preview of an animated %s keeps its frames',
+  async (format) => {
+    const frames = await Promise.all(
+      ['red', 'blue'].map((color) => createCanvas(9, 9, color).png().toBuffer()),
+    );
+    const animation = sharp(frames, { join: { animated: true } }).toFormat(format);
+
+    const { capture } = await importBytes(await animation.toBuffer());
+
+    expect(await (await loadRendition(`${capture.assetRef}.preview`)).metadata()).toMatchObject({
+      pages: 2,
+    });
+  },
+);

@@ -36,8 +36,9 @@ export interface FileService {
   /** Returns null when the file does not exist. */
   getByteSize(path: string): Promise<number | null>;
   getFreeByteCount(): Promise<number>;
-  /** Reads the whole file, or at most its first `maxByteCount` bytes. */
-  readBytes(path: string, maxByteCount?: number): Promise<Uint8Array>;
+  readBytes(path: string): Promise<Uint8Array>;
+  /** Reads the start of a local file, in the app's storage or bundled. */
+  readUriBytes(uri: string, maxByteCount: number): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Copies a file from outside the app's storage, such as a shared or picked image. */
   copyFromUri(sourceUri: string, path: string): Promise<void>;

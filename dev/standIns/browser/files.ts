@@ -49,8 +49,9 @@ export async function createBrowserFiles(): Promise<FileService> {
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
       return quota - usage;
     },
-    readBytes: async (path, maxByteCount) =>
-      new Uint8Array(await getBlob(path).slice(0, maxByteCount).arrayBuffer()),
+    readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
+    readUriBytes: async (uri, maxByteCount) =>
+      new Uint8Array(await (await fetch(uri)).arrayBuffer()).slice(0, maxByteCount),
     writeBytes: (path, bytes) => writeFile(path, new Blob([bytes.slice()])),
     copyFromUri: async (sourceUri, path) => writeFile(path, await (await fetch(sourceUri)).blob()),
     async move(sourcePath, targetPath) {

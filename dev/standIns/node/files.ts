@@ -2,7 +2,7 @@ import { createReadStream, createWriteStream, statSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { type IncomingMessage, request } from 'node:http';
 import { dirname, join } from 'node:path';
-import { text } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
@@ -25,8 +25,9 @@ export function createNodeFiles(rootDirectory: string): FileService {
       const { bavail, bsize } = await fs.statfs(rootDirectory);
       return bavail * bsize;
     },
-    readBytes: async (path, maxByteCount) =>
-      new Uint8Array((await fs.readFile(resolvePath(path))).subarray(0, maxByteCount)),
+    readBytes: async (path) => new Uint8Array(await fs.readFile(resolvePath(path))),
+    readUriBytes: async (uri, maxByteCount) =>
+      new Uint8Array(await buffer(createReadStream(fileURLToPath(uri), { end: maxByteCount - 1 }))),
     writeBytes: async (path, bytes) => fs.writeFile(await prepareTarget(path), bytes),
     copyFromUri: async (sourceUri, path) =>
       fs.copyFile(fileURLToPath(sourceUri), await prepareTarget(path)),

@@ -9,8 +9,8 @@ import type { ImageSize } from '../pixels';
 import { getAssetRef, readImportedSize } from './cacheTable';
 import { type FileWriter, isDiskFull, openDiskStore } from './diskStore';
 import { createLoadQueue } from './loadQueue';
+import { writeRendition } from './localRenditions';
 import { startPrefetcher } from './prefetcher';
-import { getRenditionRegion } from './renditionRegion';
 import { type AssetTransfer, downloadAssetFile, uploadAssetFile } from './transfers';
 import type { CacheSettings, CacheUsage, ImageSource, LoadOptions } from './types';
 
@@ -52,7 +52,7 @@ export interface ImageCache extends ImageSource {
 
 export async function openImageCache(options: ImageCacheOptions): Promise<ImageCache> {
   const { database, api, directory, now = Date.now, timeoutMs } = options;
-  const { files, imageDecoder, connectivity } = options.services;
+  const { files, connectivity } = options.services;
   const listeners = new Set<() => void>();
   const uploadProgress = new Map<string, number>();
   // A decoded original can take hundreds of megabytes.
@@ -79,13 +79,10 @@ export async function openImageCache(options: ImageCacheOptions): Promise<ImageC
     const assetRef = getAssetRef(ref);
     const originalPath = store.findPath(assetRef);
     const size = originalPath && (await readImportedSize(database, assetRef));
-    const region = size && getRenditionRegion(ref, size);
-    if (!region) return null;
+    if (!size) return null;
+    const original = { uri: files.getUri(originalPath), size };
     return (path) =>
-      renderQueue.add(async () => {
-        const bytes = await imageDecoder.renderRegion(files.getUri(originalPath), region);
-        await files.writeBytes(path, bytes);
-      });
+      renderQueue.add(() => writeRendition(options.services, { original, ref, path }));
   }
 
   const loadQueue = createLoadQueue(async (ref, signal) => {

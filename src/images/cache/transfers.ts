@@ -24,7 +24,9 @@ export async function downloadAssetFile(transfer: AssetTransfer): Promise<void> 
   if (status === 404) throw new ApiError('refused', 'The server has no such image', { status });
   if (status !== 200) throw createResponseError(status, '');
   // A Wi-Fi login page also has status 200, and must not be cached as the image.
-  if (detectImageFormat(await files.readBytes(path, FORMAT_HEADER_BYTES)) === null) {
+  if (
+    detectImageFormat(await files.readUriBytes(files.getUri(path), FORMAT_HEADER_BYTES)) === null
+  ) {
     throw new ApiError('invalidResponse', 'The response is not an image', { status });
   }
 }

@@ -28,9 +28,10 @@ export const nativeFiles: FileService = {
 
   getFreeByteCount: async () => Paths.availableDiskSpace,
 
-  async readBytes(path, maxByteCount) {
-    if (maxByteCount === undefined) return getFile(path).bytes();
-    const handle = getFile(path).open(FileMode.ReadOnly);
+  readBytes: (path) => getFile(path).bytes(),
+
+  async readUriBytes(uri, maxByteCount) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
     try {
       return handle.readBytes(maxByteCount);
     } finally {
