@@ -12,6 +12,8 @@ export interface Preferences {
   cacheByteLimit: number;
   keepsFavoritesOffline: boolean;
   isDiagnosticsEnabled: boolean;
+  /** The grid's density, as columns more or fewer than the standard count for its width. */
+  gridColumnOffset: number;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -19,6 +21,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   cacheByteLimit: 2e9,
   keepsFavoritesOffline: false,
   isDiagnosticsEnabled: false,
+  gridColumnOffset: 0,
 };
 
 export const usePreferencesStore = create<Preferences>()(

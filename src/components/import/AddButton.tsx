@@ -8,12 +8,22 @@ import type { Collection } from '@/library/collections';
 
 import { AddMenuSheet } from './AddMenuSheet';
 
-export function AddButton({ collection }: { collection: Collection }): ReactElement {
+interface AddButtonProps {
+  collection: Collection;
+  variant?: 'plain' | 'raised';
+}
+
+export function AddButton({ collection, variant }: AddButtonProps): ReactElement {
   const { t } = useTranslation();
   const menu = useDisclosure();
   return (
     <>
-      <IconButton icon="add" label={t('imports.add.title')} onPress={guardEdit(menu.open)} />
+      <IconButton
+        variant={variant}
+        icon="add"
+        label={t('imports.add.title')}
+        onPress={guardEdit(menu.open)}
+      />
       <AddMenuSheet {...menu.control} collection={collection} />
     </>
   );

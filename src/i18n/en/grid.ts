@@ -1,1 +1,89 @@
-export const grid = {} as const;
+export const grid = {
+  toolbar: 'Collection actions',
+  search: 'Search this collection',
+  boardOptions: 'Board options',
+  sort: { title: 'Sort', newest: 'Newest first', oldest: 'Oldest first' },
+  density: {
+    title: 'Tile size',
+    button: 'Tile size, {{count}} columns',
+    columns: '{{count}} columns',
+  },
+  scrubber: { label: 'Jump to a date', monthFormat: 'MMM yyyy' },
+  tile: {
+    link: 'link to {{domain}}',
+    video: 'video on {{domain}}',
+    favorite: 'favorite',
+    waitingToUpload: 'waiting to upload',
+  },
+  selection: {
+    start: 'Select',
+    end: 'Stop selecting',
+    toolbar: 'Selection',
+    none: 'None selected',
+    count: '{{count, number}} selected',
+    selectAll: 'Select all',
+    deselectAll: 'Deselect all',
+    more: 'More actions',
+  },
+  actions: {
+    move: 'Move to board',
+    add: 'Add to board',
+    addDescription: 'They also stay where they are now',
+    removeFromBoard: 'Remove from board',
+    removeFromInbox: 'Remove from Inbox',
+    removeDescription: 'They stay in your library',
+    favorite: 'Favorite',
+    unfavorite: 'Remove from Favorites',
+    tag: 'Tag',
+    tagTitle: 'Tag $t(common.captureCount)',
+    applyTags: 'Apply tags',
+  },
+  done: {
+    favorite: 'Added $t(common.captureCount) to Favorites',
+    unfavorite: 'Removed $t(common.captureCount) from Favorites',
+    move: 'Moved $t(common.captureCount) to {{name}}',
+    add: 'Added $t(common.captureCount) to {{name}}',
+    removeFromBoard: 'Removed $t(common.captureCount) from this board',
+    removeFromInbox: 'Removed $t(common.captureCount) from Inbox',
+    tag: 'Tagged $t(common.captureCount)',
+    delete: 'Deleted $t(common.captureCount)',
+  },
+  empty: {
+    add: 'Add a capture',
+    browse: 'Browse all captures',
+    inbox: {
+      title: 'Inbox is clear',
+      message: 'New captures wait here until you move them to a board.',
+    },
+    all: {
+      title: 'No captures yet',
+      message: 'Share an image or a link from any app, or add one here.',
+    },
+    favorites: {
+      title: 'No favorites yet',
+      message: 'Tap the heart on any capture to keep it close.',
+    },
+    links: {
+      title: 'No links yet',
+      message: 'Share a page or a video from your browser, and it’s saved with its cover.',
+    },
+    board: {
+      title: 'This board is empty',
+      message: 'Add something new, or select captures in your library and move them here.',
+    },
+    site: {
+      title: 'Nothing from this site',
+      message: 'Captures that you save from it will appear here.',
+    },
+  },
+  failed: {
+    title: 'Couldn’t load these captures',
+    message: 'Your library is safe. Try again in a moment.',
+  },
+  missingBoard: {
+    header: 'Board',
+    title: 'This board is gone',
+    message: 'It was deleted, or it no longer syncs to this device. Its captures are still in All.',
+    action: 'Back to your library',
+  },
+} as const;

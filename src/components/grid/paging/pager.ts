@@ -1,0 +1,98 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Database } from '@/db/database';
+import type { CaptureQuery } from '@/library/collections';
+
+import {
+  readNextPage,
+  readPreviousPage,
+  readWindowAt,
+  rereadWindow,
+  trimWindow,
+  type TileWindow,
+} from './readWindow';
+
+/** Pages that `trim` keeps on each side of the visible one. */
+const RETAINED_PAGE_DISTANCE = 2;
+
+/** Asks the list to scroll to the result at `index`. Each request is a new object. */
+export interface ScrollRequest {
+  index: number;
+}
+
+export interface PagerState {
+  /** Null until the first query has loaded. Afterwards it stays until the next one has. */
+  window: TileWindow | null;
+  scrollRequest: ScrollRequest | null;
+  hasFailed: boolean;
+}
+
+/** Each promise resolves when the pager has no more work, and none rejects. */
+export interface Pager {
+  store: StoreApi<PagerState>;
+  show(query: CaptureQuery, index: number): Promise<void>;
+  /** Returns whether a `show` has yet to replace the window. */
+  isShowPending(): boolean;
+  refresh(isAtTop: () => boolean): Promise<void>;
+  loadNext(): Promise<void>;
+  loadPrevious(): Promise<void>;
+  /** Frees the pages that are far from the result at `index`. */
+  trim(index: number): Promise<void>;
+}
+
+type Task = (state: PagerState) => Promise<Partial<PagerState>>;
+
+/** Runs one read at a time. Of the waiting requests of one kind, only the latest is run. */
+export function createPager(database: Database): Pager {
+  const store = createStore<PagerState>(() => ({
+    window: null,
+    scrollRequest: null,
+    hasFailed: false,
+  }));
+  const waitingTasks = new Map<keyof Pager, Task>();
+  let runningKind: keyof Pager | null = null;
+  let completion: Promise<void> | null = null;
+
+  async function runTasks(): Promise<void> {
+    // Iterating a Map also visits the entries that are added meanwhile.
+    for (const [kind, task] of waitingTasks) {
+      waitingTasks.delete(kind);
+      runningKind = kind;
+      const changes = await task(store.getState()).catch(() => ({ hasFailed: true }));
+      if (kind === 'show' || !waitingTasks.has('show')) store.setState(changes);
+    }
+    runningKind = completion = null;
+  }
+
+  function enqueueTask(kind: keyof Pager, task: Task): Promise<void> {
+    waitingTasks.set(kind, task);
+    return (completion ??= runTasks());
+  }
+
+  function enqueueUpdate(
+    kind: keyof Pager,
+    update: (window: TileWindow) => TileWindow | Promise<TileWindow>,
+  ): Promise<void> {
+    return enqueueTask(kind, async ({ window }) => ({ window: window && (await update(window)) }));
+  }
+
+  return {
+    store,
+    show(query, index) {
+      waitingTasks.clear();
+      return enqueueTask('show', async () => ({
+        window: await readWindowAt(database, query, index),
+        scrollRequest: { index },
+        hasFailed: false,
+      }));
+    },
+    isShowPending: () => runningKind === 'show' || waitingTasks.has('show'),
+    refresh: (isAtTop) =>
+      enqueueUpdate('refresh', (window) => rereadWindow(database, window, isAtTop())),
+    loadNext: () => enqueueUpdate('loadNext', (window) => readNextPage(database, window)),
+    loadPrevious: () =>
+      enqueueUpdate('loadPrevious', (window) => readPreviousPage(database, window)),
+    trim: (index) =>
+      enqueueUpdate('trim', (window) => trimWindow(window, index, RETAINED_PAGE_DISTANCE)),
+  };
+}

@@ -1,0 +1,95 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import { Text } from '@/components/ui/Text';
+import { useDisclosure } from '@/components/ui/useDisclosure';
+import { useBackButton } from '@/navigation/useBackButton';
+import { useReadOnlyReason } from '@/stores/sessionStore';
+import { layout, usePalette } from '@/theme';
+
+import { BottomBar } from '../BottomBar';
+import type { TileWindow } from '../paging/readWindow';
+import type { Selection } from './selection';
+import { useBulkActions } from './useBulkActions';
+import { useSelectAll } from './useSelectAll';
+
+/** In a narrower window, Tag moves into the menu to leave room for the count. */
+const MIN_WIDTH_FOR_TAG_BUTTON = 375;
+
+interface SelectionBarProps {
+  selection: Selection;
+  window: TileWindow;
+}
+
+export function SelectionBar({ selection, window }: SelectionBarProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { isActive, ids } = useStore(selection);
+  const { actions, removeAction, isBusy, sheets } = useBulkActions(selection, window);
+  const selectAll = useSelectAll(selection, window.query, window.resultCount);
+  const menu = useDisclosure();
+  const isReadOnly = useReadOnlyReason() !== null;
+  const isFocused = useIsFocused();
+  useBackButton(isActive && isFocused, selection.end);
+
+  const { width, fontScale } = useWindowDimensions();
+  const hasTagButton = width >= MIN_WIDTH_FOR_TAG_BUTTON && fontScale <= 1.15;
+  const { move, add, favorite, tag } = actions;
+  const buttons = [move, favorite, ...(hasTagButton ? [tag] : []), actions.delete];
+  const menuActions = [
+    ...(hasTagButton ? [] : [tag]),
+    add,
+    ...(removeAction ? [removeAction] : []),
+  ];
+  const menuItems: MenuItem[] = [
+    { ...selectAll, icon: 'checkmark-done' },
+    ...(ids.size > 0 ? menuActions : []),
+  ];
+  const title =
+    ids.size > 0 ? t('grid.selection.count', { count: ids.size }) : t('grid.selection.none');
+
+  return (
+    <>
+      {isActive && (
+        <BottomBar aria-label={t('grid.selection.toolbar')} aria-busy={isBusy}>
+          {isBusy ? (
+            <ActivityIndicator aria-hidden color={palette.accent} style={styles.spinner} />
+          ) : (
+            <IconButton icon="close" label={t('grid.selection.end')} onPress={selection.end} />
+          )}
+          <Text variant="bodyStrong" aria-live="polite" numberOfLines={2} style={styles.count}>
+            {title}
+          </Text>
+          {buttons.map(({ icon, label, onPress }) => (
+            <IconButton
+              key={label}
+              icon={icon}
+              label={label}
+              color={isReadOnly ? 'textSubtle' : 'text'}
+              disabled={ids.size === 0 || isBusy}
+              onPress={onPress}
+            />
+          ))}
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('grid.selection.more')}
+            disabled={isBusy}
+            onPress={menu.open}
+          />
+        </BottomBar>
+      )}
+      <MenuSheet {...menu.control} title={title} items={menuItems} />
+      {sheets}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { width: layout.touchTarget },
+  count: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DomainPlaceholder } from '@/components/images/DomainPlaceholder';
+import { useAssetUri } from '@/components/images/useAssetUri';
+import { Icon } from '@/components/ui/Icon';
+import { imageOverlayColors, motion, radius } from '@/theme';
+import { tileColors } from '@/theme/tileColors';
+
+import type { TilePartProps } from '../tileParts';
+
+/** Fills a tile with the top of its thumbnail, or with the blur until that is on the device. */
+export function TileImage({ tile }: Pick<TilePartProps, 'tile'>): ReactElement {
+  const hasImage = tile.kind === 'image' || tile.width > 0;
+  const { state, uri } = useAssetUri(hasImage ? tile.thumbRef : null);
+  if (!hasImage) return <DomainPlaceholder domain={tile.siteDomain ?? ''} />;
+
+  const backgroundColor = uri ? tileColors.transparencyBackdrop : (tile.dominantColor ?? undefined);
+  return (
+    <>
+      <Image
+        alt=""
+        source={uri}
+        recyclingKey={tile.id}
+        cachePolicy="memory"
+        placeholder={tile.blurhash ? { blurhash: tile.blurhash } : null}
+        placeholderContentFit="cover"
+        contentPosition="top"
+        transition={motion.feedback.duration}
+        style={[StyleSheet.absoluteFill, { backgroundColor }]}
+      />
+      {state === 'unavailable' && (
+        <View testID="image-unavailable" style={styles.unavailable}>
+          <View style={styles.circle}>
+            <Icon name="cloud-offline-outline" size={18} color="onImage" />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  unavailable: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  circle: { padding: 9, borderRadius: radius.pill, backgroundColor: imageOverlayColors.background },
+});
