@@ -7,6 +7,8 @@ import { useSessionStore } from './sessionStore';
 interface SearchState {
   /** The content of the search field. `query.text` follows it after a debounce. */
   inputText: string;
+  /** The latest change was a keystroke, so the last word may be incomplete. */
+  isTyping: boolean;
   query: CaptureQuery;
   /** The saved search that `query` started from, which the user can update with it. */
   savedSearchId: string | null;
@@ -14,24 +16,27 @@ interface SearchState {
 
 export const useSearchStore = create<SearchState>(() => ({
   inputText: '',
+  isTyping: false,
   query: createCaptureQuery(),
   savedSearchId: null,
 }));
 
 export function startSearch(query: CaptureQuery, savedSearchId: string | null = null): void {
-  useSearchStore.setState({ inputText: query.text, query, savedSearchId });
+  useSearchStore.setState({ inputText: query.text, isTyping: false, query, savedSearchId });
 }
 
 export function setSearchInputText(inputText: string): void {
-  useSearchStore.setState({ inputText });
+  useSearchStore.setState({ inputText, isTyping: true });
+}
+
+export function applySearchInputText(): void {
+  useSearchStore.setState(({ query, inputText }) => ({ query: { ...query, text: inputText } }));
 }
 
 /** Applies `filters`, and whatever is in the search field, to the current query. */
 export function refineSearch(filters: Partial<CaptureQuery> = {}): void {
-  const state = useSearchStore.getState();
-  const query = { ...state.query, text: state.inputText, ...filters };
-  const isCleared = query.text.trim() === '' && query.colors.length === 0;
-  startSearch(query, isCleared ? null : state.savedSearchId);
+  const { query, inputText, savedSearchId } = useSearchStore.getState();
+  startSearch({ ...query, text: inputText, ...filters }, savedSearchId);
 }
 
 // One account's search must not show in another's library.

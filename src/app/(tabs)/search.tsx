@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { SearchScreen as default } from '@/components/search/SearchScreen';

@@ -7,10 +7,10 @@ import { Rail } from '@/components/ui/Rail';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/theme';
 
-import { SavedSearchChip } from './SavedSearchChip';
-import { SavedSearchRow } from './SavedSearchRow';
+import { SavedSearchChip } from './saved/SavedSearchChip';
+import { SavedSearchRow } from './saved/SavedSearchRow';
 import { useActiveSavedSearch, useSavedSearches } from './useSavedSearches';
-import { useSavedSearchMenu } from './useSavedSearchMenu';
+import { useSavedSearchMenu } from './saved/useSavedSearchMenu';
 
 const MAX_SHOWN_SEARCH_COUNT = 8;
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/theme';
 
-import { SiteRow } from './SiteRow';
+import { SiteRow } from './sites/SiteRow';
 import { useSites } from './useSites';
 
 const MAX_SHOWN_SITE_COUNT = 5;

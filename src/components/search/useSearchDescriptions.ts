@@ -11,7 +11,7 @@ import { listBoards } from '@/library/queries/boards';
 import { splitWords } from '@/library/searchQueries';
 import { useLibraryQuery } from '@/stores/libraryQuery';
 
-import { describeColor } from './searchColors';
+import { describeColor } from './colors/searchColors';
 
 interface SearchDescriptions {
   describeScope: (collection: Collection) => string;

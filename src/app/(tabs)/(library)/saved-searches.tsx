@@ -1,1 +1,1 @@
-export { SavedSearchesScreen as default } from '@/components/search/SavedSearchesScreen';
+export { SavedSearchesScreen as default } from '@/components/search/saved/SavedSearchesScreen';

@@ -1,1 +1,1 @@
-export { SitesScreen as default } from '@/components/search/SitesScreen';
+export { SitesScreen as default } from '@/components/search/sites/SitesScreen';

@@ -5,7 +5,7 @@ import { ColorDots } from '@/components/ui/ColorDots';
 import type { SavedSearchEntry } from '@/library/queries/savedSearches';
 import { openSearch } from '@/navigation/routes';
 
-import { useSavedSearchCount } from './useSavedSearches';
+import { useSavedSearchCount } from '../useSavedSearches';
 
 interface SavedSearchChipProps {
   search: SavedSearchEntry;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 
-import { FilterableListScreen } from './FilterableListScreen';
+import { FilterableListScreen } from '../FilterableListScreen';
 import { SiteRow } from './SiteRow';
-import { useSites } from './useSites';
+import { useSites } from '../useSites';
 
 export function SitesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import type { CommandResult } from '@/library/commands/runner';
 import { MAX_SAVED_SEARCH_NAME_LENGTH, savedSearchNameSchema } from '@/library/inputRules';
 import { spacing } from '@/theme';
 
-import { SearchTile } from './SearchTile';
-import { useSearchDescriptions } from './useSearchDescriptions';
+import { SearchTile } from '../SearchTile';
+import { useSearchDescriptions } from '../useSearchDescriptions';
 
 interface SearchNameSheetProps extends SheetControl {
   title: string;

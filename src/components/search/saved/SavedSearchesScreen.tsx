@@ -8,11 +8,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { openSearch } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { FilterableListScreen } from './FilterableListScreen';
+import { FilterableListScreen } from '../FilterableListScreen';
 import { SavedSearchRow } from './SavedSearchRow';
-import { useSavedSearches } from './useSavedSearches';
+import { useSavedSearches } from '../useSavedSearches';
 import { useSavedSearchMenu } from './useSavedSearchMenu';
-import { useSearchDescriptions } from './useSearchDescriptions';
+import { useSearchDescriptions } from '../useSearchDescriptions';
 
 /** Lists every saved search, to open, change, rename or delete it. */
 export function SavedSearchesScreen(): ReactElement {

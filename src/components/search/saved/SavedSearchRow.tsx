@@ -4,8 +4,8 @@ import { Row, type RowProps } from '@/components/ui/Row';
 import type { SavedSearchEntry } from '@/library/queries/savedSearches';
 import { openSearch } from '@/navigation/routes';
 
-import { SearchTile } from './SearchTile';
-import { useSavedSearchCount } from './useSavedSearches';
+import { SearchTile } from '../SearchTile';
+import { useSavedSearchCount } from '../useSavedSearches';
 
 export function SavedSearchRow({
   search,
