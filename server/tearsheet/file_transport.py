@@ -20,7 +20,7 @@ class FileChannel(filesystem.Channel):
     # Without fanout exchanges, which only remote control uses, no bindings are written.
     supports_fanout = False
 
-    def _put(self, queue: str, payload: dict[str, Any], **kwargs: Any) -> None:
+    def _put(self, queue: str, payload: dict[str, Any], **kwargs: Any) -> None:  # type: ignore[override]
         # Consumers take the names that end in the queue's name and ".msg", in sorted order.
         partial_path = Path(self.data_folder_out, f"{time.time_ns()}_{uuid4()}.{queue}.partial")
         try:

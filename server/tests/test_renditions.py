@@ -101,6 +101,12 @@ def test_color_is_preserved(device, image, image_format, options, expected_color
     assert thumb.getpixel((4, 4)) == approximate_color(expected_color)
 
 
+@pytest.mark.parametrize("name", ["preview", "segment-0"])
+def test_flat_artwork_keeps_its_exact_color(device, name):
+    device.upload(create_image_bytes((100, 300), (0xFF, 0x8A, 0x65)))
+    assert get_rendition(device, name).getpixel((4, 4)) == (0xFF, 0x8A, 0x65)
+
+
 def test_palette_transparency_is_kept(device):
     thumb = render_thumb(device, Image.new("P", (8, 8), 0), "GIF", transparency=0)
     assert thumb.getpixel((4, 4))[3] == 0

@@ -18,6 +18,13 @@ MAX_SIDE_LENGTH = 4096
 # Segments are rendered in groups: one decode serves many, and a 1-pixel-wide image stays cheap.
 SEGMENT_GROUP_SIZE = 8
 
+WebpOptions = dict[str, int]
+
+THUMB_OPTIONS: WebpOptions = {"quality": 80, "method": 2}
+PHOTO_OPTIONS: WebpOptions = {"quality": 88, "method": 2}
+# For lossless encoding, `quality` is the compression effort.
+ARTWORK_OPTIONS: WebpOptions = {"lossless": True, "quality": 25, "method": 1}
+
 
 @dataclass(frozen=True)
 class Rendition:
@@ -27,7 +34,7 @@ class Rendition:
     top: int
     bottom: int
     scale: float
-    quality: int
+    options: WebpOptions
 
 
 def get_strip_height(asset: Asset) -> int:
@@ -39,14 +46,26 @@ def count_segments(asset: Asset) -> int:
     return strip_count if strip_count > 1 else 0
 
 
+def get_viewer_options(asset: Asset) -> WebpOptions:
+    """Keep flat artwork lossless, so that the eyedropper reads its exact colors.
+
+    A PNG or GIF of more than a byte per pixel is a photograph, which would be too large that way.
+    """
+    is_lossless_format = asset.media_type in ("image/png", "image/gif")
+    is_artwork = is_lossless_format and asset.byte_size <= asset.width * asset.height
+    return ARTWORK_OPTIONS if is_artwork else PHOTO_OPTIONS
+
+
 def describe_thumb(asset: Asset) -> Rendition:
     bottom = min(asset.height, get_strip_height(asset))
-    return Rendition("thumb", 0, bottom, min(1, MAX_THUMB_WIDTH / asset.width), quality=80)
+    return Rendition(
+        "thumb", 0, bottom, min(1, MAX_THUMB_WIDTH / asset.width), options=THUMB_OPTIONS
+    )
 
 
 def describe_preview(asset: Asset) -> Rendition:
     scale = min(1, MAX_SIDE_LENGTH / max(asset.width, asset.height))
-    return Rendition("preview", 0, asset.height, scale, quality=88)
+    return Rendition("preview", 0, asset.height, scale, get_viewer_options(asset))
 
 
 def describe_segment_group(asset: Asset, index: int) -> list[Rendition]:
@@ -60,7 +79,7 @@ def describe_segment_group(asset: Asset, index: int) -> list[Rendition]:
             number * height,
             min((number + 1) * height, asset.height),
             scale,
-            quality=88,
+            get_viewer_options(asset),
         )
         for number in range(first, min(first + SEGMENT_GROUP_SIZE, count_segments(asset)))
     ]
@@ -88,7 +107,7 @@ def ensure_renditions(asset: Asset, renditions: list[Rendition]) -> None:
                 for rendition in missing:
                     strip = resize_strip(upright, asset, rendition)
                     output = convert_to_srgb(strip, image.info.get("icc_profile"))
-                    save_webp(output, get_rendition_path(asset, rendition.name), rendition.quality)
+                    save_webp(output, get_rendition_path(asset, rendition.name), rendition.options)
 
 
 def resize_strip(upright: Image.Image, asset: Asset, rendition: Rendition) -> Image.Image:
@@ -102,7 +121,7 @@ def resize_strip(upright: Image.Image, asset: Asset, rendition: Rendition) -> Im
     return strip.resize((width, height), Image.Resampling.LANCZOS, reducing_gap=2)
 
 
-def save_webp(image: Image.Image, path: Path, quality: int) -> None:
+def save_webp(image: Image.Image, path: Path, options: WebpOptions) -> None:
     with reserve_temporary_path(get_settings()) as temporary_path:
-        image.save(temporary_path, "WEBP", quality=quality, method=2)
+        image.save(temporary_path, "WEBP", **options)
         publish_file(temporary_path, path)
