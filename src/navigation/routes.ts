@@ -7,6 +7,7 @@ import {
   type Collection,
 } from '@/library/collections';
 import { searchColorsSchema } from '@/library/inputRules';
+import { selectIsLibraryShown, useSessionStore } from '@/stores/sessionStore';
 
 /** A `CaptureQuery` as route parameters. A link from another app can put anything in them. */
 export type CaptureQueryParams = Partial<Record<keyof CaptureQuery, string>>;
@@ -65,8 +66,13 @@ export function openSignIn(): void {
   router.navigate('/sign-in');
 }
 
+/** Shows the library's home, or the Setup guide while there is no library to show. */
+export function openFirstScreen(): void {
+  router.dismissTo(selectIsLibraryShown(useSessionStore.getState()) ? '/' : '/setup');
+}
+
 /** Goes to the first screen when there is no previous one, as after opening a link. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else openFirstScreen();
 }

@@ -54,14 +54,12 @@ export function useReadOnlyReason(): ReadOnlyReason | null {
   return useSessionStore(selectReadOnlyReason);
 }
 
-/** False while the Setup guide takes the library's place. */
-export function useIsLibraryShown(): boolean {
-  return useSessionStore(({ library, isSampleOpen, syncStatus, refusal, isBrowsingSignedOut }) => {
-    if (library === null) return false;
-    if (isSampleOpen) return true;
-    if (refusal !== null) return isBrowsingSignedOut;
-    return syncStatus?.libraryFound === true;
-  });
+/** False while the Setup guide is shown instead of the library. */
+export function selectIsLibraryShown(state: SessionState): boolean {
+  if (state.library === null) return false;
+  if (state.isSampleOpen) return true;
+  if (state.refusal !== null) return state.isBrowsingSignedOut;
+  return state.syncStatus?.libraryFound === true;
 }
 
 /** Returns the library that was open when the component mounted, inside a `LibraryGate`. */

@@ -33,7 +33,10 @@ export function AccountStatus(): ReactElement {
   const detail =
     status === 'notSignedIn'
       ? undefined
-      : t(`setup.statusDetail.${status}`, { email: account?.email, server: account?.serverUrl });
+      : t(`setup.statusDetail.${status}`, {
+          email: account?.email ?? '',
+          server: account?.serverUrl ?? '',
+        });
 
   return (
     <Notice icon={ICON_BY_STATUS[status]} message={t(`setup.status.${status}`)} detail={detail}>

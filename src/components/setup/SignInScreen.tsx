@@ -1,6 +1,6 @@
 import * as Device from 'expo-device';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { signIn } from '@/api/signIn';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { goBack } from '@/navigation/routes';
+import { openFirstScreen } from '@/navigation/routes';
 import { useServices } from '@/stores/ServicesContext';
 import { startAccountSession } from '@/stores/sessionActions';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -36,10 +36,16 @@ export function SignInScreen(): ReactElement {
       if (result.outcome !== 'signedIn') return result.outcome;
       const { serverUrl, email, accountId, token } = result;
       await startAccountSession(services, { serverUrl, email, accountId }, token);
-      goBack();
       return null;
     },
   });
+
+  const { isSubmitSuccessful } = form.formState;
+
+  // The new session changes which routes exist, so this waits for the navigator to render.
+  useEffect(() => {
+    if (isSubmitSuccessful) openFirstScreen();
+  }, [isSubmitSuccessful]);
 
   function openPasswordReset(): void {
     const { serverAddress, email } = form.getValues();

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IncomingShares } from '@/components/import/IncomingShares';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useOverlayStore } from '@/stores/overlayStore';
-import { useIsLibraryShown } from '@/stores/sessionStore';
+import { selectIsLibraryShown, useSessionStore } from '@/stores/sessionStore';
 
 import { AppTheme } from './AppTheme';
 import { useAppStartup } from './useAppStartup';
@@ -42,7 +42,7 @@ export function RootLayout(): ReactElement | null {
 }
 
 function RootStack(): ReactElement {
-  const isLibraryShown = useIsLibraryShown();
+  const isLibraryShown = useSessionStore(selectIsLibraryShown);
   const isCovered = useOverlayStore((state) => state.openCount > 0);
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>

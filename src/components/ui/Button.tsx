@@ -37,7 +37,6 @@ export function Button({
   const { background, foreground } = colorsByVariant[variant];
   return (
     <Touchable
-      aria-label={label}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
       style={[

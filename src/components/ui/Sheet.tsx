@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useBackButton } from '@/navigation/useBackButton';
@@ -39,6 +39,8 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { isTabletLayout } = useWindowLayout();
   const { isMounted, openCount } = useSheetPresence(isOpen);
+  // The portal host renders all sheets as siblings, so each needs a key of its own.
+  const sheetId = useId();
   useBackButton(isOpen, onClose);
   useOverlayRegistration(isOpen);
 
@@ -53,7 +55,7 @@ export function Sheet({
   return (
     <Portal>
       <View
-        key={openCount}
+        key={`${sheetId}-${openCount}`}
         role="dialog"
         aria-label={title}
         aria-modal={isOpen}
