@@ -8,8 +8,8 @@ import type { Ledger, LedgerEntry } from './ledger';
 /** Values by field, as JSON. Each member of a set is a field of its own. */
 type Fields = Map<string, string>;
 
-/** A create's defaults are nobody's edit, and a derived update sets these only where they are null. */
-const DERIVED_FIELDS = [
+/** These describe an image, and a link keeps the first that any device gives it. */
+const COVER_FIELDS = [
   'assetRef',
   'thumbRef',
   'width',
@@ -55,12 +55,15 @@ function getIntendedFields(change: Change, tagNames: Map<string, string>): Field
   // Two devices that create a derived id both accept the name or the placement of the first.
   if (change.op === 'create' && (change.entity === 'tag' || payload.captureId)) return new Map();
   const fields = getWrittenFields(change, tagNames);
-  for (const name of DERIVED_FIELDS) fields.delete(name);
-  if (isDerivedEdit(change)) fields.delete('title');
+  for (const name of COVER_FIELDS) fields.delete(name);
+  // A derived update fills a missing title and never replaces one.
+  if (isDerivedEdit(change) || payload.title === null) fields.delete('title');
   return fields;
 }
 
 function isNewer(entry: LedgerEntry, other: LedgerEntry): boolean {
+  // A retried create is still older than every edit of the record that it created.
+  if (other.change.op === 'create') return true;
   return entry.order > other.order || entry.change.modifiedAt >= other.effectiveTime;
 }
 

@@ -22,6 +22,7 @@ export class Ledger {
   readonly entries = new Map<string, LedgerEntry>();
   /** Records whose recovery after a restore failed, which their user saw. */
   readonly unrecoveredKeys = new Set<string>();
+  isAfterRestore = false;
 
   recordEdit(change: Change): LedgerEntry {
     const entry = this.entries.get(change.id) ?? {
@@ -37,7 +38,10 @@ export class Ledger {
   }
 
   /** Records that the server has answered `change`, at the time of the call. */
-  recordPush({ id, modifiedAt }: Change): void {
+  recordPush(change: Change): void {
+    const { id, modifiedAt } = change;
+    // Recovery puts a lost version back whole, which makes it an edit of each field that differs.
+    if (this.isAfterRestore && !this.entries.has(id)) this.recordEdit(change).isReported = true;
     const entry = this.entries.get(id);
     if (!entry || entry.isAcknowledged) return;
     const now = new Date().toISOString();

@@ -125,6 +125,7 @@ async function runStepsWithRestore(world: World, server: TestServer): Promise<vo
   await runSteps(world, STEP_COUNT / 3);
   await server.restoreBackup(backupDirectory);
   world.trace.push('server is restored');
+  world.ledger.isAfterRestore = true;
   for (const entry of entries.values())
     entry.isRolledBack = entry.isAcknowledged && !savedEntries.has(entry);
   await runSteps(world, STEP_COUNT / 3);

@@ -5,7 +5,11 @@ import { getServerTime } from '@/records/edits/timestamps';
 import { filterUnusedAssetRefs, listDeletedCaptures } from '@/records/inventory';
 import { readRecords, removeRecords } from '@/records/store';
 
-import type { SyncDependencies } from './types';
+import type { AssetStore, SyncDependencies } from './types';
+
+type RemovalDependencies = Pick<SyncDependencies, 'database' | 'now'> & {
+  assets: Pick<AssetStore, 'removeAssets'>;
+};
 
 /** How long a deleted capture stays on the device. It outlasts any toast that offers Undo. */
 export const UNDO_PERIOD_MS = 60_000;
@@ -13,7 +17,7 @@ const CHUNK_SIZE = 200;
 
 /** Deletes the files of those of `assetRefs` that no capture or local change names. */
 export async function removeUnusedAssets(
-  { database, assets }: SyncDependencies,
+  { database, assets }: RemovalDependencies,
   assetRefs: readonly string[],
 ): Promise<void> {
   if (assetRefs.length === 0) return;
@@ -54,7 +58,7 @@ async function removeAcknowledgedCaptures(
  * Removes the rows and unshared files of captures whose deletion the server has acknowledged and
  * whose Undo has expired. Returns whether other deleted captures have yet to expire.
  */
-export async function removeDeletedCaptures(dependencies: SyncDependencies): Promise<boolean> {
+export async function removeDeletedCaptures(dependencies: RemovalDependencies): Promise<boolean> {
   const { database, now } = dependencies;
   const latestDeletionTime = (await getServerTime(database, now())) - UNDO_PERIOD_MS;
   const captures = await listDeletedCaptures(database);
