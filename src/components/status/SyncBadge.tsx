@@ -15,20 +15,26 @@ export function openChanges(): void {
   router.navigate('/settings/changes', { withAnchor: true });
 }
 
+interface SyncBadgeProps {
+  /** Lets an overlay close itself before it calls `navigate`. */
+  onOpen?: (navigate: () => void) => void;
+}
+
 /** Shows how many changes have not reached the server, and opens their list. */
-export function SyncBadge(): ReactElement | null {
+export function SyncBadge({ onOpen }: SyncBadgeProps): ReactElement | null {
   const { t } = useTranslation();
   const waitingCount = useSessionStore((state) => state.syncStatus?.waitingCount ?? 0);
   const failedCount = useSessionStore((state) => state.syncStatus?.failedCount ?? 0);
   const isOffline = useIsOffline();
   const isWaiting = useHasLasted(waitingCount > 0, APPEARANCE_DELAY_MS);
+  const handlePress = onOpen ? () => onOpen(openChanges) : openChanges;
 
   if (isWaiting) {
     return (
       <Chip
         icon={isOffline ? 'cloud-offline-outline' : 'cloud-upload-outline'}
         label={t('home.sync.waiting', { count: waitingCount })}
-        onPress={openChanges}
+        onPress={handlePress}
       />
     );
   }
@@ -37,7 +43,7 @@ export function SyncBadge(): ReactElement | null {
     <Chip
       icon="alert-circle"
       label={t('home.sync.failed', { count: failedCount })}
-      onPress={openChanges}
+      onPress={handlePress}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { guardEdit } from '@/components/status/runEdit';
 import { Chip } from '@/components/ui/Chip';
 import { spacing } from '@/theme';
 
@@ -39,7 +40,7 @@ export function TagEditor({
             icon="add"
             label={t('imports.tagEditor.add')}
             aria-label={t('imports.tagEditor.add')}
-            onPress={() => setIsEditing(true)}
+            onPress={guardEdit(() => setIsEditing(true))}
           />
         )}
       </View>

@@ -1,16 +1,16 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useBackButton } from '@/navigation/useBackButton';
 import { useWindowLayout } from '@/navigation/useWindowLayout';
 import { useOverlayRegistration } from '@/stores/overlayStore';
-import { motion } from '@/theme';
 
 import { DialogPanel } from './DialogPanel';
 import { Scrim } from './Scrim';
 import { SheetHeader } from './SheetHeader';
 import { SheetPanel } from './SheetPanel';
+import { useSheetPresence } from './useSheetPresence';
 
 /** The props that every component built on `Sheet` passes through. */
 export interface SheetControl {
@@ -75,29 +75,6 @@ export function Sheet({
       </View>
     </Portal>
   );
-}
-
-/** Keeps a sheet mounted during its closing animation, and counts how often it has opened. */
-function useSheetPresence(isOpen: boolean): { isMounted: boolean; openCount: number } {
-  const [presence, setPresence] = useState({ wasOpen: false, isMounted: false, openCount: 0 });
-  if (isOpen && !presence.wasOpen) {
-    setPresence({ wasOpen: true, isMounted: true, openCount: presence.openCount + 1 });
-  } else if (!isOpen && presence.wasOpen) {
-    setPresence({ ...presence, wasOpen: false });
-  }
-
-  const isClosing = presence.isMounted && !isOpen;
-  useEffect(() => {
-    if (!isClosing) return;
-    Keyboard.dismiss();
-    const timer = setTimeout(
-      () => setPresence((current) => ({ ...current, isMounted: false })),
-      motion.sheet.duration,
-    );
-    return () => clearTimeout(timer);
-  }, [isClosing]);
-
-  return presence;
 }
 
 const styles = StyleSheet.create({

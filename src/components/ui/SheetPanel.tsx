@@ -1,9 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, layout, motion, radius, spacing } from '@/theme';
+
+import { SheetEntranceContext } from './SheetEntranceContext';
 
 interface SheetPanelProps {
   isOpen: boolean;
@@ -12,6 +14,17 @@ interface SheetPanelProps {
   heightFraction?: number;
   children: ReactNode;
 }
+
+/** The props that every bottom sheet of the app shares. */
+export const SHEET_APPEARANCE = {
+  // By default the sheet is one accessibility element, which hides its controls on iOS.
+  accessible: false,
+  accessibilityRole: 'none',
+  accessibilityLabel: null,
+  animationConfigs: motion.sheet,
+  backgroundComponent: PanelBackground,
+  handleComponent: PanelHandle,
+} as const;
 
 /** The phone's presentation of a `Sheet`. */
 export function SheetPanel({
@@ -23,6 +36,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const [isEntering, setIsEntering] = useState(true);
 
   useEffect(() => {
     if (!isOpen) sheetRef.current?.close();
@@ -31,13 +45,7 @@ export function SheetPanel({
   return (
     <BottomSheet
       ref={sheetRef}
-      // By default the sheet is one accessibility element, which hides its controls on iOS.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      animationConfigs={motion.sheet}
-      backgroundComponent={PanelBackground}
-      handleComponent={PanelHandle}
+      {...SHEET_APPEARANCE}
       enableDynamicSizing={heightFraction === undefined}
       snapPoints={heightFraction === undefined ? undefined : [`${heightFraction * 100}%`]}
       enablePanDownToClose
@@ -45,11 +53,14 @@ export function SheetPanel({
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.lg}
       containerStyle={{ marginLeft: insets.left, marginRight: insets.right }}
+      onChange={(index) => {
+        if (index >= 0) setIsEntering(false);
+      }}
       onClose={isOpen ? onClose : undefined}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-          {children}
+          <SheetEntranceContext value={isEntering}>{children}</SheetEntranceContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheet>
