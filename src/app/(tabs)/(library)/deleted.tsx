@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { DeletedScreen as default } from '@/components/deleted/DeletedScreen';
