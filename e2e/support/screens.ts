@@ -66,7 +66,13 @@ export const test = baseTest.extend<ScreenFixtures>({
 
   takeScreenshot: ({ page, variantName }, use) =>
     use(async (name) => {
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => {
+          // A lazy image outside the viewport would never complete.
+          image.loading = 'eager';
+          return image.complete;
+        }),
+      );
       for (const colorScheme of VARIANTS[variantName].themes) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(TRANSITION_MS);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { NewBoardButton } from '@/components/boards/NewBoardButton';
 import { SyncBadge } from '@/components/status/SyncBadge';
@@ -16,16 +16,22 @@ export function HomeScreen(): ReactElement {
   return (
     <ScrollScreen
       title={t('common.tabs.library')}
-      subtitle={<SyncStatusLine />}
-      refreshControl={<RefreshControl {...refreshProps} />}
-      headerActions={
+      subtitle={
         <>
-          <SyncBadge />
-          <NewBoardButton />
+          <SyncStatusLine />
+          <View style={styles.badge}>
+            <SyncBadge />
+          </View>
         </>
       }
+      refreshControl={<RefreshControl {...refreshProps} />}
+      headerActions={<NewBoardButton />}
     >
       <HomeSections variant="home" />
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'flex-start' },
+});

@@ -4,18 +4,20 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import type { Services } from '@/services/types';
-import { useDiagnosticsStore } from '@/stores/diagnosticsStore';
+import { recordDiagnosticEvent, useDiagnosticsStore } from '@/stores/diagnosticsStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useServices } from '@/stores/ServicesContext';
 import { restoreSession } from '@/stores/sessionActions';
 import { fontAssets } from '@/theme/fontAssets';
 
 async function loadApp(services: Services): Promise<true> {
+  const startTime = Date.now();
   await Promise.all([
     usePreferencesStore.persist.rehydrate(),
     useDiagnosticsStore.persist.rehydrate(),
   ]);
   await Promise.all([Font.loadAsync(fontAssets), restoreSession(services)]);
+  recordDiagnosticEvent({ name: 'launch', durationMs: Date.now() - startTime });
   return true;
 }
 

@@ -14,6 +14,8 @@ import { createStylesHook, layout, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+export const HEADER_BAR_HEIGHT = 52;
+
 /** The scroll offsets between which the large title hands over to the bar's title. */
 const COLLAPSE_RANGE = [16, 44];
 
@@ -22,12 +24,20 @@ interface HeaderBarProps {
   /** The offset of content that starts with a `LargeTitle`. Without it, the title always shows. */
   scrollOffset?: SharedValue<number>;
   onBack?: () => void;
+  /** Centers the controls above content of this width. */
+  maxContentWidth?: number;
   /** Controls at the end of the bar. */
   children?: ReactNode;
 }
 
 /** The fixed bar at the top of a screen. It covers the status bar's safe area. */
-export function HeaderBar({ title, scrollOffset, onBack, children }: HeaderBarProps): ReactElement {
+export function HeaderBar({
+  title,
+  scrollOffset,
+  onBack,
+  maxContentWidth,
+  children,
+}: HeaderBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useContentInsets();
@@ -38,8 +48,14 @@ export function HeaderBar({ title, scrollOffset, onBack, children }: HeaderBarPr
   }));
 
   return (
-    <View style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
-      <View style={styles.bar}>
+    <View
+      style={[
+        styles.header,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {scrollOffset && <Animated.View style={[styles.backdrop, collapsedStyle]} />}
+      <View style={[styles.bar, { maxWidth: maxContentWidth }]}>
         {onBack && (
           <IconButton
             icon="chevron-back"
@@ -58,14 +74,15 @@ export function HeaderBar({ title, scrollOffset, onBack, children }: HeaderBarPr
         </Animated.View>
         {children}
       </View>
-      {scrollOffset && <Animated.View style={[styles.hairline, collapsedStyle]} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
+  header: { zIndex: 1, alignItems: 'center' },
   bar: {
-    minHeight: 52,
+    width: '100%',
+    minHeight: HEADER_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -73,5 +90,11 @@ const useStyles = createStylesHook((palette) => ({
   },
   back: { marginLeft: -14, marginRight: -spacing.sm },
   title: { flex: 1 },
-  hairline: { height: StyleSheet.hairlineWidth, backgroundColor: palette.border },
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.border,
+    backgroundColor: palette.background,
+  },
 }));

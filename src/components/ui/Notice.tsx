@@ -26,35 +26,31 @@ export function Notice({
   const styles = useStyles();
   return (
     <View role={isError ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
-      <Icon name={icon} color={isError ? 'danger' : 'textMuted'} />
-      <View style={styles.messages}>
-        <Text variant="chip">{message}</Text>
-        {detail !== undefined && (
-          <Text variant="label" color="textMuted">
-            {detail}
-          </Text>
-        )}
+      <View style={styles.mainLine}>
+        <Icon name={icon} color={isError ? 'danger' : 'textMuted'} />
+        <Text variant="chip" style={styles.message}>
+          {message}
+        </Text>
+        {children}
       </View>
-      {children}
+      {detail !== undefined && (
+        <Text variant="label" color="textMuted" style={styles.detail}>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: 14,
     borderRadius: radius.button,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  messages: {
-    flex: 1,
-    gap: 2,
-    paddingVertical: 14,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-  },
+  mainLine: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1, paddingVertical: 14, paddingLeft: spacing.md, paddingRight: spacing.sm },
+  detail: { marginTop: -spacing.sm, paddingLeft: spacing.xxl, paddingRight: 14, paddingBottom: 14 },
 }));

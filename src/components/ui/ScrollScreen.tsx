@@ -1,12 +1,12 @@
+import { useScrollToTop } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { useScrollToTop } from 'expo-router';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
 import { useContentInsets } from '@/navigation/useContentInsets';
 import { layout, spacing } from '@/theme';
 
-import { HeaderBar } from './HeaderBar';
+import { HEADER_BAR_HEIGHT, HeaderBar } from './HeaderBar';
 import { LargeTitle } from './LargeTitle';
 
 interface ScrollScreenProps {
@@ -34,7 +34,12 @@ export function ScrollScreen({
 
   return (
     <View style={styles.screen}>
-      <HeaderBar title={title} scrollOffset={scrollOffset} onBack={onBack}>
+      <HeaderBar
+        title={title}
+        scrollOffset={scrollOffset}
+        onBack={onBack}
+        maxContentWidth={layout.maxContentWidth}
+      >
         {headerActions}
       </HeaderBar>
       <Animated.ScrollView
@@ -42,6 +47,7 @@ export function ScrollScreen({
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        style={!onBack && styles.underHeader}
         contentContainerStyle={[
           styles.scrollContent,
           { paddingBottom: insets.bottom + spacing.xxl, paddingRight: insets.right },
@@ -58,6 +64,8 @@ export function ScrollScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // Without a back button, the large title shares its line with the bar's controls.
+  underHeader: { marginTop: spacing.sm - HEADER_BAR_HEIGHT },
   scrollContent: { flexGrow: 1, alignItems: 'center' },
   content: {
     flexGrow: 1,

@@ -1,10 +1,21 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, fonts, MAX_FONT_SCALE, radius, spacing, usePalette } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
+import { SheetEntranceContext } from './SheetEntranceContext';
 import { Text } from './Text';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -31,6 +42,8 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  autoFocus,
+  ref,
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -40,6 +53,14 @@ export function TextField({
   // A bottom sheet moves above the keyboard only for its own input component.
   const Input = (isInBottomSheet ? BottomSheetTextInput : TextInput) as ComponentType<InputProps>;
   const hasError = error !== undefined;
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput);
+
+  // A keyboard that opens while a sheet slides in leaves the sheet at the wrong height.
+  const isSheetEntering = useContext(SheetEntranceContext);
+  useEffect(() => {
+    if (autoFocus && !isSheetEntering) inputRef.current?.focus();
+  }, [autoFocus, isSheetEntering]);
 
   return (
     <View style={styles.field}>
@@ -52,6 +73,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         {leading}
         <Input
+          ref={inputRef}
           aria-label={label}
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -4,7 +4,7 @@ export const setup = {
   steps: {
     install: {
       title: 'Install the desktop app',
-      description: 'It keeps your library and reads the text in it.',
+      description: 'It reads the text in your captures.',
     },
     sync: { title: 'Turn on sync', description: 'Captures go only to your own server.' },
     account: { title: 'Use the same account', description: 'Sign in here with that account.' },
