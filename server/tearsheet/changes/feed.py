@@ -43,7 +43,7 @@ def read_page(account_id: str, token: str | None, limit: int) -> FeedPage:
         return read_first_sync(account_id, head, BEFORE_FIRST_RECORD, None, limit)
     position, *progress = parse_token(account_id, token)
     if not progress:
-        return read_log(account_id, position, limit)
+        return read_log(account_id, position, limit) or FeedPage([], token, 0)
     known_count, *cursor = progress
     return read_first_sync(account_id, position, cursor, known_count, limit)
 
@@ -81,11 +81,12 @@ def read_first_sync(
     return FeedPage(format_entries(rows), token, undelivered_count + newer_count)
 
 
-def read_log(account_id: str, position: int, limit: int) -> FeedPage:
+def read_log(account_id: str, position: int, limit: int) -> FeedPage | None:
+    """Return the records changed after `position`, or None when there are none."""
     query = select_records(account_id).where(Record.sequence > position)
     rows = fetch_rows(query.order_by(Record.sequence).limit(limit))
     if not rows:
-        return FeedPage([], format_token(account_id, position), 0)
+        return None
     position = rows[-1].sequence
     remaining_count = count_records(account_id, Record.sequence > position)
     return FeedPage(format_entries(rows), format_token(account_id, position), remaining_count)

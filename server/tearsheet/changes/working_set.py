@@ -3,6 +3,7 @@
 import json
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 
 from sqlalchemy import ColumnElement, select, update
@@ -98,6 +99,7 @@ class WorkingSet:
         db.session.connection().execute(create_upsert(), rows)
 
 
+@cache
 def create_upsert() -> Insert:
     statement = insert(Record)
     values = {column.name: column for column in statement.excluded if not column.primary_key}
