@@ -36,6 +36,9 @@ const CONNECTION_SETTINGS = `
   PRAGMA synchronous = NORMAL;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32768;
+  -- Checkpoint every 40 MB: the default of 4 MB would flush the disk after each page of a sync.
+  PRAGMA wal_autocheckpoint = 10000;
+  PRAGMA journal_size_limit = 50000000;
 `;
 
 /** Opens the database `name`, creating it or migrating it to the current schema. */

@@ -1,6 +1,9 @@
 import type { SqlValue } from '@/services/types';
 
-import type { SqlReader } from './database';
+import type { SqlReader, Transaction } from './database';
+
+/** Keeps a statement below SQLite's limit of 32,766 parameters. */
+const ROWS_PER_STATEMENT = 2000;
 
 /** Part of a statement, with the values of its placeholders. */
 export interface SqlFragment {
@@ -27,4 +30,21 @@ export async function selectColumn<Value>(
 /** Returns a query whose only column, `value`, lists `values`. */
 export function selectValues(values: readonly SqlValue[]): SqlFragment {
   return { sql: 'SELECT value FROM json_each(?)', parameters: [JSON.stringify(values)] };
+}
+
+/**
+ * Runs `createStatement(values)` for `rows`, where `values` is a VALUES clause with the columns
+ * `column1`, `column2` and so on. Long strings are faster this way than inside JSON.
+ */
+export async function insertRows(
+  transaction: Transaction,
+  rows: readonly SqlValue[][],
+  createStatement: (values: string) => string,
+): Promise<void> {
+  const placeholders = `(${rows[0]?.map(() => '?').join()})`;
+  for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(index, index + ROWS_PER_STATEMENT);
+    const values = `VALUES ${batch.map(() => placeholders).join()}`;
+    await transaction.query(createStatement(values), batch.flat());
+  }
 }

@@ -1,5 +1,6 @@
 import type { Capture, EntityName, RecordByEntity } from '@/api/records';
 import type { SqlReader, Transaction } from '@/db/database';
+import { insertRows } from '@/db/sql';
 import type { SqlValue } from '@/services/types';
 
 import { readTagNames, reindexTaggedCaptures, updateCaptureIndexes } from './captureIndexes';
@@ -83,14 +84,16 @@ async function replaceRecords(
       [entity, JSON.stringify(ids)],
     );
   } else {
-    await transaction.query(
-      `INSERT INTO records (entity, id, sort_key, body)
-       SELECT ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?) WHERE true
-       ON CONFLICT (entity, id) DO UPDATE SET sort_key = excluded.sort_key, body = excluded.body`,
-      [
-        entity,
-        JSON.stringify(records.map((record) => [record.id, sortKeys?.get(record.id), record])),
-      ],
+    await insertRows(
+      transaction,
+      records.map((record) => [
+        record.id,
+        sortKeys?.get(record.id) ?? null,
+        JSON.stringify(record),
+      ]),
+      (values) => `INSERT INTO records (entity, id, sort_key, body)
+        SELECT '${entity}', * FROM (${values}) WHERE true
+        ON CONFLICT (entity, id) DO UPDATE SET sort_key = excluded.sort_key, body = excluded.body`,
     );
   }
 

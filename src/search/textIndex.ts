@@ -1,5 +1,6 @@
 import type { Capture } from '@/api/records';
 import type { Transaction } from '@/db/database';
+import { insertRows } from '@/db/sql';
 
 import { createIndexText } from './tokenizer';
 
@@ -26,14 +27,15 @@ export async function addTextDocuments(
   transaction: Transaction,
   documents: readonly TextDocument[],
 ): Promise<void> {
-  if (documents.length === 0) return;
   // FTS5 writes a new segment whenever a rowid is lower than the one before it.
   const rows = [...documents]
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ sortKey, fields }) => [sortKey, createIndexText(fields)]);
-  await transaction.query(
-    'INSERT INTO capture_text (rowid, text) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
-    [JSON.stringify(rows)],
+  await insertRows(
+    transaction,
+    rows,
+    (values) =>
+      `INSERT INTO capture_text (rowid, text) SELECT CAST(column1 AS INTEGER), column2 FROM (${values})`,
   );
 }
 
@@ -46,9 +48,4 @@ export async function removeTextDocuments(
     'DELETE FROM capture_text WHERE rowid IN (SELECT value FROM json_each(?))',
     [JSON.stringify(sortKeys)],
   );
-}
-
-/** Returns the FTS5 query for `terms`. Quoting makes operators such as OR plain words. */
-export function createMatchExpression(terms: readonly string[]): string {
-  return terms.map((term) => `"${term}"*`).join(' ');
 }

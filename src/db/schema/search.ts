@@ -8,6 +8,9 @@ export const SEARCH_SCHEMA = `
     prefix = '1 2 3',
     tokenize = 'ascii'
   );
+  -- Fewer merges make a first sync faster. Its segments do not overlap, so queries barely notice.
+  INSERT INTO capture_text (capture_text, rank) VALUES ('automerge', 16), ('crisismerge', 32);
+  CREATE VIRTUAL TABLE capture_tokens USING fts5vocab (capture_text, instance);
 
   -- The latest palette of each sort_key, in order of change, so that the color index in memory
   -- catches up by reading the entries after the last one that it has.

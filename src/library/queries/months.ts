@@ -4,7 +4,7 @@ import type { Database } from '@/db/database';
 import { convertSortKeyToTime, convertTimeToSortKey } from '@/records/sortKeys';
 
 import type { CaptureQuery } from '../collections';
-import { createResultSource } from './resultSets';
+import { createRepeatableResultSource, createResultSource } from './resultSets';
 
 export interface MonthSection {
   /** The start of the month in the device's time zone, in milliseconds since the epoch. */
@@ -29,13 +29,17 @@ export async function listMonths(database: Database, query: CaptureQuery): Promi
       start: convertSortKeyToTime(bounds.first_key),
       end: convertSortKeyToTime(bounds.last_key),
     }).map((month) => [month, addMonths(month, 1)].map((date) => convertTimeToSortKey(+date)));
+    const monthSource = createRepeatableResultSource(query);
     return reader.query<{ start_key: number; capture_count: number }>(
       `SELECT month.value ->> 0 AS start_key, (
-         SELECT count(*) FROM ${sql}
+         SELECT count(*) FROM ${monthSource.sql}
          AND sort_key >= month.value ->> 0 AND sort_key < month.value ->> 1
        ) AS capture_count
        FROM json_each(?) AS month`,
-      [...parameters, JSON.stringify(query.order === 'newest' ? keyRanges.reverse() : keyRanges)],
+      [
+        ...monthSource.parameters,
+        JSON.stringify(query.order === 'newest' ? keyRanges.reverse() : keyRanges),
+      ],
     );
   });
 

@@ -2,13 +2,12 @@ import type { Database } from '@/db/database';
 import type { SqlFragment } from '@/db/sql';
 import type { ColorRanking } from '@/search/colorRanking';
 import { getColorSearch } from '@/search/colorSearch';
-import { createMatchExpression } from '@/search/textIndex';
+import { selectTextMatches } from '@/search/textQuery';
 import { tokenizeQuery } from '@/search/tokenizer';
 
 import type { CaptureQuery } from '../collections';
 
 const FROM_FACET = 'facet_members WHERE facet_id = (SELECT facet_id FROM facets WHERE key = ?)';
-const FROM_TEXT = '(SELECT rowid AS sort_key FROM capture_text WHERE capture_text MATCH ?)';
 
 export function hasTextFilter(query: CaptureQuery): boolean {
   return tokenizeQuery(query.text).length > 0;
@@ -21,12 +20,23 @@ export function hasTextFilter(query: CaptureQuery): boolean {
 export function createResultSource({ collection, text }: CaptureQuery): SqlFragment {
   const terms = tokenizeQuery(text);
   if (terms.length === 0) return { sql: FROM_FACET, parameters: [collection] };
-  const expression = createMatchExpression(terms);
-  if (collection === 'all') return { sql: `${FROM_TEXT} WHERE true`, parameters: [expression] };
+  const { sql, parameters } = selectTextMatches(terms);
+  if (collection === 'all') return { sql: `(${sql}) WHERE true`, parameters };
   // The plus sign keeps SQLite from running the text query once for each member.
   return {
-    sql: `${FROM_TEXT} WHERE +sort_key IN (SELECT sort_key FROM ${FROM_FACET})`,
-    parameters: [expression, collection],
+    sql: `(${sql}) WHERE +sort_key IN (SELECT sort_key FROM ${FROM_FACET})`,
+    parameters: [...parameters, collection],
+  };
+}
+
+/** Like `createResultSource`, but runs the text query once however often the source is scanned. */
+export function createRepeatableResultSource({ collection, text }: CaptureQuery): SqlFragment {
+  const terms = tokenizeQuery(text);
+  if (terms.length === 0) return { sql: FROM_FACET, parameters: [collection] };
+  const { sql, parameters } = selectTextMatches(terms);
+  return {
+    sql: `${FROM_FACET} AND +sort_key IN (${sql})`,
+    parameters: [collection, ...parameters],
   };
 }
 
