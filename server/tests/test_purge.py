@@ -56,6 +56,33 @@ def test_update_of_an_erased_record_gets_404(device, purge_after):
     assert device.push_one(build_update("board", "id", deleted=False))["status"] == 404
 
 
+@pytest.mark.parametrize("build_change", [build_create, build_update])
+@pytest.mark.parametrize(
+    ("entity", "payload"),
+    [
+        ("tag", {"name": "Type"}),
+        ("canvasItem", {"boardId": "board", "kind": "image", "captureId": "capture", "w": 320}),
+    ],
+)
+def test_erased_derived_id_is_usable_again(device, purge_after, build_change, entity, payload):
+    device.push(build_create(entity, "id", **payload), build_delete(entity, "id"))
+    purge_after(days=30)
+    device.push(build_change(entity, "id", second=2, **payload))
+    assert device.pull_records()["id"].items() >= (payload | {"deleted": False}).items()
+
+
+def test_erased_canvas_item_is_not_restored_without_its_content(device, purge_after):
+    device.push(build_create("canvasItem", "id"), build_delete("canvasItem", "id"))
+    purge_after(days=30)
+    assert device.push_one(build_update("canvasItem", "id", second=2, x=9))["status"] == 404
+
+
+def test_create_does_not_bring_an_erased_capture_back(device, purge_after):
+    device.push(build_create("capture", "id"), build_delete("capture", "id"))
+    purge_after(days=30)
+    assert device.push_one(build_create("capture", "id", second=2))["record"]["deleted"]
+
+
 def test_erased_capture_keeps_its_ref_and_loses_its_files(device, purge_after, data_directory):
     device.upload()
     device.get(f"/assets/{ASSET_REF}.thumb")

@@ -10,6 +10,9 @@ from tearsheet.changes.working_set import PARENT_ID_FIELDS, RecordKey, RecordVer
 from tearsheet.clock import format_time_ms, get_time_ms
 from tearsheet.errors import ApiError, InvalidInputError
 
+# Clients derive these ids from a name, or from a board and a capture, so they use them again.
+REBUILDING_FIELDS = {"tag": "name", "canvasItem": "boardId"}
+
 
 class ConflictError(ApiError):
     """The change lost to the stored record at `key`, which the client adopts."""
@@ -17,6 +20,11 @@ class ConflictError(ApiError):
     def __init__(self, code: str, message: str, key: RecordKey) -> None:
         super().__init__(409, code, message)
         self.key = key
+
+
+def can_rebuild(change: Change) -> bool:
+    """Report whether `change` supplies the content that an erased record has lost."""
+    return REBUILDING_FIELDS.get(change.entity) in change.payload
 
 
 class ChangeBatch:
@@ -45,7 +53,9 @@ class ChangeBatch:
 
     def apply(self, change: Change) -> None:
         stored = self.records.find((change.entity, change.record_id))
-        if change.op == "create":
+        if stored and stored.is_erased and can_rebuild(change):
+            self.edit(stored, change)
+        elif change.op == "create":
             if stored is None:
                 self.create(change)
         elif stored is None or (stored.is_erased and change.op == "update"):
