@@ -126,6 +126,21 @@ def test_animation_plays_in_the_preview_only(device, image_format):
     assert (thumb.n_frames, get_rendition(device, "preview").n_frames) == (1, 2)
 
 
+@pytest.mark.parametrize(
+    ("image_format", "metadata"),
+    [("GIF", {"comment": b"Private"}), ("WEBP", {"exif": create_exif(1), "xmp": b"<Private/>"})],
+)
+def test_animated_preview_is_the_original_without_metadata(device, image_format, metadata):
+    first, second = (Image.new("RGB", (8, 8), color) for color in (RED, BLUE))
+    options = {"save_all": True, "append_images": [second], "duration": [40, 900], "loop": 3}
+    content = encode_image(first, image_format, **options, **metadata)
+    assert b"Private" in content
+    device.upload(content)
+    preview = device.get(f"/assets/{ASSET_REF}.preview")
+    assert preview.content == encode_image(first, image_format, **options)
+    assert preview.headers["Content-Type"] == f"image/{image_format.lower()}"
+
+
 def test_tall_thumb_is_cropped_from_the_top(device):
     thumb = render_thumb(device, create_marked_image((100, 20_000), (100, 220)))
     assert thumb.getpixel((50, 215)) == approximate_color(RED)

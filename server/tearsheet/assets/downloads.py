@@ -39,17 +39,16 @@ def find_download(account_id: str, download_ref: str) -> Download:
     if match is None or asset is None:
         raise AssetNotFoundError
     name = match["name"]
-    if name is None or (name == "preview" and renditions.is_own_preview(asset)):
+    if name is None:
         return Download(get_original_path(asset), asset.media_type, asset.sha256)
     if name == "thumb":
-        group = [renditions.describe_thumb(asset)]
+        renditions.ensure_renditions(asset, [renditions.describe_thumb(asset)])
     elif name == "preview":
-        group = [renditions.describe_preview(asset)]
-    elif int(match["index"]) < renditions.count_segments(asset):
-        group = renditions.describe_segment_group(asset, int(match["index"]))
+        renditions.ensure_preview(asset)
+    elif (index := int(match["index"])) < renditions.count_segments(asset):
+        renditions.ensure_renditions(asset, renditions.describe_segment_group(asset, index))
     else:
         raise AssetNotFoundError
-    path = get_rendition_path(asset, name)
-    if not path.exists():
-        renditions.ensure_renditions(asset, group)
-    return Download(path, "image/webp", f"{asset.sha256}.{name}")
+    is_animated = name == "preview" and renditions.has_animated_preview(asset)
+    media_type = asset.media_type if is_animated else "image/webp"
+    return Download(get_rendition_path(asset, name), media_type, f"{asset.sha256}.{name}")

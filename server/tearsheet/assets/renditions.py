@@ -1,4 +1,4 @@
-"""Derives an asset's thumbnail, preview and segments as WebP without metadata."""
+"""Derives an asset's thumbnail, preview and segments, without metadata."""
 
 import math
 from dataclasses import dataclass
@@ -6,6 +6,7 @@ from pathlib import Path
 
 from PIL import Image
 
+from tearsheet.assets.animations import COPY_FUNCTIONS_BY_MEDIA_TYPE
 from tearsheet.assets.decoding import convert_to_srgb, decode_upright, open_image
 from tearsheet.assets.models import Asset
 from tearsheet.assets.storage import get_original_path, get_rendition_path
@@ -85,9 +86,20 @@ def describe_segment_group(asset: Asset, index: int) -> list[Rendition]:
     ]
 
 
-def is_own_preview(asset: Asset) -> bool:
-    """An animation is its own preview, since every client plays GIF and WebP."""
+def has_animated_preview(asset: Asset) -> bool:
+    """Such a preview keeps its format, since every client plays GIF and WebP."""
     return asset.is_animated and describe_preview(asset).scale == 1
+
+
+def ensure_preview(asset: Asset) -> None:
+    path = get_rendition_path(asset, "preview")
+    if not has_animated_preview(asset):
+        ensure_renditions(asset, [describe_preview(asset)])
+    elif not path.exists():
+        with reserve_temporary_path(get_settings()) as temporary_path:
+            with get_original_path(asset).open("rb") as source, temporary_path.open("wb") as target:
+                COPY_FUNCTIONS_BY_MEDIA_TYPE[asset.media_type](source, target)
+            publish_file(temporary_path, path)
 
 
 def list_missing(asset: Asset, renditions: list[Rendition]) -> list[Rendition]:

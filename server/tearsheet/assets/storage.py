@@ -20,7 +20,7 @@ def get_original_path(asset: Asset) -> Path:
 
 
 def get_rendition_path(asset: Asset, name: str) -> Path:
-    return get_renditions_root() / asset.account_id / asset.storage_key / f"{name}.webp"
+    return get_renditions_root() / asset.account_id / asset.storage_key / name
 
 
 def remove_directory(path: Path) -> None:

@@ -13,8 +13,7 @@ def render_asset(account_id: str, ref: str) -> None:
         return
     # Separate calls release the lock in between, so a request for the thumbnail waits for it only.
     renditions.ensure_renditions(asset, [renditions.describe_thumb(asset)])
-    if not renditions.is_own_preview(asset):
-        renditions.ensure_renditions(asset, [renditions.describe_preview(asset)])
+    renditions.ensure_preview(asset)
     segment_count = min(renditions.count_segments(asset), MAX_PRERENDERED_SEGMENT_COUNT)
     for index in range(0, segment_count, renditions.SEGMENT_GROUP_SIZE):
         renditions.ensure_renditions(asset, renditions.describe_segment_group(asset, index))
