@@ -1,8 +1,9 @@
 import pytest
+from PIL import Image, PngImagePlugin
 
 from tests.support.database import list_files
 from tests.support.device import ASSET_REF
-from tests.support.images import BLUE, create_image_bytes, create_noise_bytes
+from tests.support.images import BLUE, create_image_bytes, create_noise_bytes, encode_image
 
 PATH = f"/assets/{ASSET_REF}"
 MEDIA_TYPES = {
@@ -21,6 +22,14 @@ def test_original_is_unchanged_and_typed_by_content(device, image_format, expect
     assert upload.status_code == 201
     download = device.get(PATH)
     assert (download.content, download.headers["Content-Type"]) == (content, expected_type)
+
+
+def test_png_with_megabytes_of_compressed_xmp_is_accepted(device):
+    metadata = PngImagePlugin.PngInfo()
+    metadata.add_itxt("XML:com.adobe.xmp", "<rdf:li>xmp.did:0</rdf:li>" * 200_000, zip=True)
+    assert (
+        device.upload(encode_image(Image.new("RGB", (8, 8)), pnginfo=metadata)).status_code == 201
+    )
 
 
 def test_same_bytes_again_get_200(device):

@@ -8,7 +8,7 @@ from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, PngImagePlugin
 from pillow_heif import register_heif_opener
 
 from tearsheet.errors import ApiError
@@ -49,6 +49,8 @@ DECODER_ERRORS = (
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 # Pillow warns above this value and raises above twice this value.
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
+# Editors write XMP and color profiles that inflate past Pillow's default of 1 MiB a chunk.
+PngImagePlugin.MAX_TEXT_CHUNK = 32 * 1024 * 1024
 # Bounds the memory of concurrently decoded images.
 decoder_slots = threading.BoundedSemaphore(2)
 
