@@ -1,8 +1,11 @@
-import type { CanvasItem } from '@/api/records';
+import type { CanvasItem, Capture } from '@/api/records';
 import type { ImageSize } from '@/images/pixels';
 import { getThumbCropHeight } from '@/images/renditions';
 
+import { deriveCanvasItemId } from './derivedIds';
+
 export type Frame = Pick<CanvasItem, 'x' | 'y' | 'w' | 'h'>;
+export type PlacedItem = Omit<CanvasItem, 'modifiedAt' | 'deleted'>;
 
 /** In board units. */
 const ITEM_WIDTH = 320;
@@ -46,4 +49,31 @@ export function createFrameAllocator(
     freeYs[columnIndex] = y + h + GAP;
     return { x: getColumnX(columnIndex), y, w: ITEM_WIDTH, h };
   };
+}
+
+/** Returns the lowest `z` that is in front of all `items`. */
+export function getFrontZ(items: readonly CanvasItem[]): number {
+  return items.reduce((frontZ, item) => Math.max(frontZ, item.z + 1), 0);
+}
+
+/** Returns a new item in free space for each of `captures` that has none among the board's `items`. */
+export function placeCaptures(
+  boardId: string,
+  items: readonly CanvasItem[],
+  captures: readonly Pick<Capture, 'id' | 'width' | 'height'>[],
+): PlacedItem[] {
+  const liveItems = items.filter((item) => !item.deleted);
+  const placedIds = new Set(liveItems.map((item) => item.captureId));
+  const unplacedCaptures = captures.filter((capture) => !placedIds.has(capture.id));
+  const allocateFrame = createFrameAllocator(liveItems, unplacedCaptures.length);
+  const frontZ = getFrontZ(liveItems);
+  return unplacedCaptures.map((capture, index) => ({
+    id: deriveCanvasItemId(boardId, capture.id),
+    boardId,
+    kind: 'image',
+    captureId: capture.id,
+    ...allocateFrame(capture),
+    z: frontZ + index,
+    text: null,
+  }));
 }

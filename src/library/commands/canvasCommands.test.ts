@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 
+import { readRecords } from '@/records/store';
+
 import { openTestLibrary, type TestLibrary } from '../../../dev/fixtures/library';
 import { buildBoard, buildCanvasItem, buildCapture } from '../../../dev/fixtures/records';
 import { createFrameAllocator, type Frame } from '../canvasPlacement';
 import { deriveCanvasItemId } from '../derivedIds';
+import { loadRecords } from '../loadRecords';
 import { listCanvasEntries } from '../queries/canvas';
 
 let database: TestLibrary['database'];
@@ -53,6 +56,34 @@ test('only removing its last item takes a capture off the board', async () => {
   await commands.removeCanvasItem('back');
   expect(await listIds({ collection: 'board:canvas' })).toEqual([]);
   expect(await listIds()).toContain('placed');
+});
+
+describe('a capture that is in the board without an item', () => {
+  const itemId = deriveCanvasItemId('canvas', 'new');
+
+  beforeEach(() =>
+    loadRecords(database, { capture: [buildCapture('new', { boardIds: ['canvas'] })] }),
+  );
+
+  test('is shown', async () => {
+    expect(await listItemIds()).toContain(itemId);
+  });
+
+  test('gets a stored item when it is dragged', async () => {
+    await commands.updateCanvasItem(itemId, { x: 900 });
+    expect(await readRecords(database, 'canvasItem', [itemId])).toMatchObject([
+      { x: 900, captureId: 'new' },
+    ]);
+  });
+
+  test('can be removed', async () => {
+    await commands.removeCanvasItem(itemId);
+    expect(await listIds({ collection: 'board:canvas' })).toEqual(['placed']);
+  });
+});
+
+test('a position that is not a number is refused', async () => {
+  await expect(commands.updateCanvasItem('front', { x: NaN })).rejects.toThrow('NaN');
 });
 
 test('an allocated frame overlaps no other frame', () => {

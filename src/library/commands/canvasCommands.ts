@@ -1,11 +1,14 @@
 import type { Edit } from '@/api/edits';
 import type { CanvasItem } from '@/api/records';
+import type { SqlReader } from '@/db/database';
 import { readCanvasItemsBy, readRecords } from '@/records/store';
 
-import type { Frame } from '../canvasPlacement';
-import { canvasTextSchema } from '../inputRules';
+import { getFrontZ, type Frame, type PlacedItem } from '../canvasPlacement';
+import { canvasItemSchema } from '../inputRules';
+import { listBoards } from '../queries/boards';
+import { readCanvasEntries } from '../queries/canvas';
 import { planCaptureUpdates } from './captureCommands';
-import { getFrontZ, requireBoard } from './membership';
+import { planItemCreation, requireBoard } from './membership';
 import {
   runCommand,
   type CommandDependencies,
@@ -29,40 +32,52 @@ export interface CanvasCommands {
   removeCanvasItem(itemId: string): Promise<CommandResult>;
 }
 
+/** Finds an item that a canvas shows only because its capture is in the board. */
+async function findUnstoredItem(reader: SqlReader, itemId: string): Promise<PlacedItem | null> {
+  for (const board of await listBoards(reader)) {
+    if (board.type !== 'canvas') continue;
+    for (const { capture: _capture, ...item } of await readCanvasEntries(reader, board.id)) {
+      if (item.id === itemId) return item;
+    }
+  }
+  return null;
+}
+
+async function findStoredItem(reader: SqlReader, itemId: string): Promise<CanvasItem | null> {
+  const [item] = await readRecords(reader, 'canvasItem', [itemId]);
+  return item && !item.deleted ? item : null;
+}
+
 export function createCanvasCommands(dependencies: CommandDependencies): CanvasCommands {
   return {
-    async createCanvasItem(boardId, { kind, x, y, w, h, text }) {
+    async createCanvasItem(boardId, item) {
       const id = dependencies.createId();
       const result = await runCommand(dependencies, async (transaction) => {
         await requireBoard(transaction, boardId);
         const z = getFrontZ(await readCanvasItemsBy(transaction, 'boardId', [boardId]));
-        const payload = {
-          boardId,
-          kind,
-          captureId: null,
-          x,
-          y,
-          w,
-          h,
-          z,
-          text: canvasTextSchema.parse(text),
-        };
-        return [{ entity: 'canvasItem', entityId: id, op: 'create', payload }];
+        const fields = canvasItemSchema.parse({ ...item, z });
+        return [planItemCreation({ ...fields, id, boardId, kind: item.kind, captureId: null })];
       });
       return { ...result, id };
     },
 
-    updateCanvasItem: (entityId, { x, y, w, h, z, text }) =>
-      runCommand(dependencies, () => {
-        const payload = { x, y, w, h, z, text: canvasTextSchema.optional().parse(text) };
-        return [{ entity: 'canvasItem', entityId, op: 'update', payload }];
+    updateCanvasItem: (itemId, changes) =>
+      runCommand(dependencies, async (transaction) => {
+        const payload = canvasItemSchema.partial().parse(changes);
+        if (await findStoredItem(transaction, itemId)) {
+          return [{ entity: 'canvasItem', entityId: itemId, op: 'update', payload }];
+        }
+        const item = await findUnstoredItem(transaction, itemId);
+        return item ? [planItemCreation({ ...item, ...payload })] : [];
       }),
 
     removeCanvasItem: (itemId) =>
       runCommand(dependencies, async (transaction) => {
         const deletion: Edit = { entity: 'canvasItem', entityId: itemId, op: 'delete' };
-        const [item] = await readRecords(transaction, 'canvasItem', [itemId]);
-        if (!item?.captureId || item.deleted) return [deletion];
+        const item =
+          (await findStoredItem(transaction, itemId)) ??
+          (await findUnstoredItem(transaction, itemId));
+        if (!item?.captureId) return [deletion];
         const siblings = await readCanvasItemsBy(transaction, 'captureId', [item.captureId]);
         const hasOtherItem = siblings.some(
           (sibling) =>

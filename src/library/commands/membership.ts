@@ -3,8 +3,7 @@ import type { Board, Capture } from '@/api/records';
 import type { SqlReader } from '@/db/database';
 import { readCanvasItemsBy } from '@/records/store';
 
-import { createFrameAllocator } from '../canvasPlacement';
-import { deriveCanvasItemId } from '../derivedIds';
+import { placeCaptures, type PlacedItem } from '../canvasPlacement';
 import { getBoard } from '../queries/boards';
 import { listTilesById } from '../queries/tiles';
 import { CommandError } from './runner';
@@ -32,26 +31,12 @@ export async function planImageItems(
   boardId: string,
   captures: readonly Pick<Capture, 'id' | 'width' | 'height'>[],
 ): Promise<Edit[]> {
-  const items = (await readCanvasItemsBy(reader, 'boardId', [boardId])).filter(
-    (item) => !item.deleted,
-  );
-  const placedIds = new Set(items.map((item) => item.captureId));
-  const unplacedCaptures = captures.filter((capture) => !placedIds.has(capture.id));
-  const allocateFrame = createFrameAllocator(items, unplacedCaptures.length);
-  const frontZ = getFrontZ(items);
-  return unplacedCaptures.map((capture, index) => ({
-    entity: 'canvasItem',
-    entityId: deriveCanvasItemId(boardId, capture.id),
-    op: 'create',
-    payload: {
-      boardId,
-      kind: 'image',
-      captureId: capture.id,
-      ...allocateFrame(capture),
-      z: frontZ + index,
-      text: null,
-    },
-  }));
+  const items = await readCanvasItemsBy(reader, 'boardId', [boardId]);
+  return placeCaptures(boardId, items, captures).map(planItemCreation);
+}
+
+export function planItemCreation({ id, ...payload }: PlacedItem): Edit {
+  return { entity: 'canvasItem', entityId: id, op: 'create', payload };
 }
 
 /** Deletes the canvas items that show `captureIds` on a board. */
@@ -64,9 +49,4 @@ export async function planBoardExit(
   return items
     .filter((item) => item.boardId === boardId)
     .map((item) => ({ entity: 'canvasItem', entityId: item.id, op: 'delete' }));
-}
-
-/** Returns the lowest `z` that is in front of all `items`. */
-export function getFrontZ(items: readonly { z: number }[]): number {
-  return items.reduce((frontZ, item) => Math.max(frontZ, item.z + 1), 0);
 }

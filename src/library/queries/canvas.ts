@@ -1,10 +1,10 @@
-import type { CanvasItem } from '@/api/records';
 import type { Database, SqlReader } from '@/db/database';
 import { readCanvasItemsBy } from '@/records/store';
 
+import { placeCaptures, type PlacedItem } from '../canvasPlacement';
 import { selectTiles, type CaptureTile } from './tiles';
 
-export interface CanvasEntry extends CanvasItem {
+export interface CanvasEntry extends PlacedItem {
   /** Set for an image item, null for the other kinds. */
   capture: CaptureTile | null;
 }
@@ -14,7 +14,10 @@ export function listCanvasEntries(database: Database, boardId: string): Promise<
   return database.read((reader) => readCanvasEntries(reader, boardId));
 }
 
-/** An image item shows only while its capture is in the board and is not deleted. */
+/**
+ * Membership decides which images show: an item is hidden while its capture is not in the board,
+ * and a capture that another client added without an item gets one that is not stored.
+ */
 export async function readCanvasEntries(
   reader: SqlReader,
   boardId: string,
@@ -25,8 +28,8 @@ export async function readCanvasEntries(
     parameters: [`board:${boardId}`],
   });
   const tilesById = new Map<string | null, CaptureTile>(tiles.map((tile) => [tile.id, tile]));
-  return items
+  return [...items.filter((item) => !item.deleted), ...placeCaptures(boardId, items, tiles)]
     .map((item) => ({ ...item, capture: tilesById.get(item.captureId) ?? null }))
-    .filter((entry) => !entry.deleted && (entry.kind !== 'image' || entry.capture))
+    .filter((entry) => entry.kind !== 'image' || entry.capture)
     .sort((first, second) => first.z - second.z || (first.id < second.id ? -1 : 1));
 }
