@@ -4,14 +4,15 @@ import type { Lab } from '@/images/lab';
 const CELL_SIZE = 10;
 /** Cells along each axis, centered on zero: enough for sRGB plus any search radius. */
 const CELLS_PER_AXIS = 32;
+/** Makes every coordinate positive. */
+const AXIS_OFFSET = (CELL_SIZE * CELLS_PER_AXIS) / 2;
 
-function getAxisIndex(coordinate: number): number {
-  return Math.floor(coordinate / CELL_SIZE) + CELLS_PER_AXIS / 2;
-}
-
-/** Returns the number of the cell that contains a color. */
+/** Returns the number of the cell that contains a color. `| 0` rounds down without a call. */
 export function getCell({ l, a, b }: Lab): number {
-  return (getAxisIndex(l) * CELLS_PER_AXIS + getAxisIndex(a)) * CELLS_PER_AXIS + getAxisIndex(b);
+  const lIndex = ((l + AXIS_OFFSET) / CELL_SIZE) | 0;
+  const aIndex = ((a + AXIS_OFFSET) / CELL_SIZE) | 0;
+  const bIndex = ((b + AXIS_OFFSET) / CELL_SIZE) | 0;
+  return (lIndex * CELLS_PER_AXIS + aIndex) * CELLS_PER_AXIS + bIndex;
 }
 
 /** Returns every cell that has a point closer to `center` than `radius`. */

@@ -77,6 +77,15 @@ describe('other fields', () => {
   });
 });
 
+test.each([32, 33, 40])('a prefix of %i different words finds them all', async (wordCount) => {
+  const { listIds } = await openTestLibrary({
+    capture: Array.from({ length: wordCount }, (_, index) =>
+      buildCapture(`${index}`, { title: `invoice${index}` }),
+    ),
+  });
+  expect(await listIds({ text: 'invo' })).toHaveLength(wordCount);
+});
+
 describe('tag changes', () => {
   const capture = buildCapture('a', { tagIds: ['tag'] });
 
