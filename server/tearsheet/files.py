@@ -57,6 +57,8 @@ def lock_maintenance() -> AbstractContextManager[None]:
 
 def prepare_data_directory(settings: Settings) -> None:
     """Create the data directory and its signing key unless they exist."""
+    # Keeps the database and the images from other users, also in a directory that they can read.
+    os.umask(0o077)
     try:
         settings.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
         settings.temporary_directory.mkdir(exist_ok=True)

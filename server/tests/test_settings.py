@@ -1,3 +1,5 @@
+import os
+
 import pytest
 
 from tearsheet.settings import ConfigurationError
@@ -39,6 +41,14 @@ def test_each_data_directory_gets_its_own_private_key(open_application, tmp_path
     key_path = tmp_path / "new" / "signing.key"
     assert key_path.read_text() != (data_directory / "signing.key").read_text()
     assert key_path.stat().st_mode & 0o077 == 0
+
+
+def test_files_are_private_in_a_world_readable_directory(open_application, tmp_path):
+    os.umask(0o022)
+    directory = tmp_path / "public"
+    directory.mkdir()
+    open_application(directory).run_command("db", "upgrade")
+    assert {path.stat().st_mode & 0o077 for path in directory.iterdir()} == {0}
 
 
 def test_command_on_an_unmigrated_database_says_how_to_migrate(open_application, tmp_path):
