@@ -63,9 +63,11 @@ def remove_abandoned_files(cutoff_ms: int) -> None:
         if is_older(path, cutoff_ms):
             path.unlink()
     storage_keys = set(db.session.scalars(select(Asset.storage_key)))
-    for path in get_originals_root().glob("*/*"):
-        if path.name not in storage_keys and is_older(path, cutoff_ms):
-            remove_asset_files(path.parent.name, path.name)
+    # Only known accounts: after the loss of the database, the originals are all that is left.
+    for account_id in db.session.scalars(select(Account.id)).all():
+        for path in (get_originals_root() / account_id).glob("*"):
+            if path.name not in storage_keys and is_older(path, cutoff_ms):
+                remove_asset_files(account_id, path.name)
 
 
 def is_older(path: Path, cutoff_ms: int) -> bool:

@@ -133,6 +133,17 @@ def test_files_of_a_killed_upload_are_removed_after_a_day(device, purge_after, d
     assert has_asset(device)
 
 
+def test_originals_survive_the_loss_of_the_database(
+    application, device, purge_after, data_directory
+):
+    device.upload()
+    application.close()
+    (data_directory / "tearsheet.sqlite3").unlink()
+    application.run_command("db", "upgrade")
+    purge_after(days=2)
+    assert len(list_files(data_directory / "originals")) == 1
+
+
 def test_schedule_names_a_registered_task(application):
     celery = application.flask.extensions["celery"]
     task = celery.tasks[celery.conf.beat_schedule["purge"]["task"]]
