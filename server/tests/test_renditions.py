@@ -141,6 +141,13 @@ def test_animated_preview_is_the_original_without_metadata(device, image_format,
     assert preview.headers["Content-Type"] == f"image/{image_format.lower()}"
 
 
+def test_preview_of_a_rotated_animation_is_upright(device):
+    first, second = (Image.new("RGB", (16, 8), color) for color in (RED, BLUE))
+    options = {"save_all": True, "append_images": [second], "exif": create_exif(6)}
+    device.upload(encode_image(first, "WEBP", **options))
+    assert get_rendition(device, "preview").size == (8, 16)
+
+
 def test_tall_thumb_is_cropped_from_the_top(device):
     thumb = render_thumb(device, create_marked_image((100, 20_000), (100, 220)))
     assert thumb.getpixel((50, 215)) == approximate_color(RED)

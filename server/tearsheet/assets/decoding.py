@@ -113,12 +113,15 @@ def inspect_image(path: Path) -> ImageProperties:
     with open_image(path) as image:
         if image.format == "HEIF":
             require_complete_heif(path)
-        is_sideways = get_orientation(image) in SIDEWAYS_ORIENTATIONS
+        orientation = get_orientation(image)
+        is_sideways = orientation in SIDEWAYS_ORIENTATIONS
+        has_frames = image.format in ("GIF", "WEBP") and getattr(image, "is_animated", False)
         properties = ImageProperties(
             media_type=MEDIA_TYPES[str(image.format)],
             width=image.height if is_sideways else image.width,
             height=image.width if is_sideways else image.height,
-            is_animated=image.format in ("GIF", "WEBP") and getattr(image, "is_animated", False),
+            # Frames are copied and not rotated, so a rotated animation is rendered as a still.
+            is_animated=has_frames and orientation not in TRANSPOSITIONS_BY_ORIENTATION,
         )
         image.draft(None, (1, 1))  # A JPEG then decodes at one eighth of its size.
         if image.width * image.height <= MAX_TEST_DECODED_PIXEL_COUNT:
