@@ -24,6 +24,7 @@ const TRANSFORMED_PACKAGES = [
   'pretty-bytes',
   'react-native',
   'standard-navigation',
+  'uuid',
 ];
 
 function createProject(displayName, preset, caller) {

@@ -1,20 +1,16 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
   useMemo,
-  useRef,
   useState,
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useSyncRefresh } from '@/components/status/useSyncRefresh';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { CaptureQuery } from '@/library/collections';
@@ -25,15 +21,15 @@ import { MAX_FONT_SCALE, spacing, textVariants } from '@/theme';
 import { BOTTOM_BAR_CLEARANCE } from './BottomBar';
 import { activateGrid } from './gridRegistry';
 import { GridSkeleton } from './GridSkeleton';
-import { BLOCK_HEIGHT, layOutGrid, type Block } from './layout/gridLayout';
-import { getMaxTileHeight } from './layout/masonry';
-import { getEndIndex } from './paging/readWindow';
+import { layOutGrid } from './layout/gridLayout';
+import { countArrivals, getEndIndex } from './paging/readWindow';
+import { MoreAboveButton } from './scrolling/MoreAboveButton';
 import { Scrubber } from './scrolling/Scrubber';
 import { useScroller } from './scrolling/useScroller';
 import { createSelection, type Selection } from './selection/selection';
 import { SelectionBar } from './selection/SelectionBar';
 import { TileContext } from './tile/Tile';
-import { BlockCell, renderBlock } from './tile/TileBlock';
+import { TileList } from './TileList';
 import type { TileParts } from './tileParts';
 import { useColumns } from './useColumns';
 import { useGridGestures } from './useGridGestures';
@@ -61,8 +57,6 @@ interface CaptureGridProps extends TileParts {
   onResultsShown?: (results: { query: CaptureQuery; resultCount: number }) => void;
 }
 
-const getBlockKey = (block: Block): string => block.key;
-
 /** The results of any query as masonry, with the scrubber, selection and bulk actions. */
 export function CaptureGrid({
   query,
@@ -78,8 +72,6 @@ export function CaptureGrid({
   TileCaption,
 }: CaptureGridProps): ReactElement {
   const { t } = useTranslation();
-  const containerRef = useRef<View>(null);
-  const listRef = useRef<FlashListRef<Block>>(null);
   const [{ width, height }, handleLayout] = useMeasuredSize();
   const { scroller, window, hasFailed, reload } = useScroller(query);
   const [selection] = useState(() => screenSelection ?? createSelection());
@@ -89,7 +81,6 @@ export function CaptureGrid({
     isSelectable,
     isPinchable: !hasLargeTiles,
   });
-  const syncRefresh = useSyncRefresh();
 
   const { paddingLeft, paddingRight, contentWidth } = columns;
   const paddingBottom = useContentInsets().bottom + BOTTOM_BAR_CLEARANCE;
@@ -104,13 +95,6 @@ export function CaptureGrid({
     const pages = window && !hasFailed && contentWidth > 0 ? window.pages : [];
     return layOutGrid(pages, hasNextPage, { contentWidth, columnCount, captionHeight });
   }, [window, hasFailed, contentWidth, columnCount, captionHeight]);
-
-  useLayoutEffect(() => {
-    const list = listRef.current;
-    const container = containerRef.current;
-    if (!list || !container || !window) return;
-    scroller.setViewport({ list, container, window, layout, height, paddingLeft, paddingBottom });
-  }, [scroller, window, layout, height, paddingLeft, paddingBottom]);
 
   const displayedQuery = window?.query ?? query;
   const resultsKey = JSON.stringify({ ...displayedQuery, order: undefined });
@@ -152,48 +136,32 @@ export function CaptureGrid({
     </EmptyState>
   );
   const placeholder = window ? emptyState : <GridSkeleton metrics={metrics} />;
-  const overflowHeight = layout.height - layout.blocks.length * BLOCK_HEIGHT;
+  const arrivalCount = window ? countArrivals(window) : 0;
 
   return (
-    <View style={styles.fill} onLayout={handleLayout}>
-      <GestureDetector gesture={gestures.gesture}>
-        <View ref={containerRef} collapsable={false} style={styles.fill}>
-          {width > 0 && (
-            <TileContext value={tileEnvironment}>
-              <FlashList
-                ref={listRef}
-                testID="capture-grid"
-                data={layout.blocks}
-                keyExtractor={getBlockKey}
-                renderItem={renderBlock}
-                CellRendererComponent={BlockCell}
-                // FlashList keeps 60% of this behind the viewport, which must cover the tallest tile.
-                drawDistance={Math.ceil(getMaxTileHeight(metrics) / 0.6)}
-                ListHeaderComponent={header}
-                ListEmptyComponent={hasFailed ? failureState : placeholder}
-                contentContainerStyle={{
-                  flexGrow: 1,
-                  paddingLeft,
-                  paddingRight,
-                  paddingBottom: Math.max(0, overflowHeight + paddingBottom),
-                }}
-                refreshControl={<RefreshControl {...syncRefresh} />}
-                scrollEnabled={!gestures.isActive}
-                showsVerticalScrollIndicator={false}
-                keyboardDismissMode="on-drag"
-                keyboardShouldPersistTaps="handled"
-                scrollEventThrottle={16}
-                onScroll={({ nativeEvent }) => {
-                  scrollOffset?.set(nativeEvent.contentOffset.y);
-                  scroller.handleScroll();
-                }}
-              />
-            </TileContext>
-          )}
-        </View>
-      </GestureDetector>
+    <View testID="grid-frame" style={styles.fill} onLayout={handleLayout}>
+      {width > 0 && (
+        <TileContext value={tileEnvironment}>
+          <TileList
+            scroller={scroller}
+            window={window}
+            layout={layout}
+            gestures={gestures}
+            height={height}
+            paddingLeft={paddingLeft}
+            paddingRight={paddingRight}
+            paddingBottom={paddingBottom}
+            header={header}
+            placeholder={hasFailed ? failureState : placeholder}
+            scrollOffset={scrollOffset}
+          />
+        </TileContext>
+      )}
       {layout.height > height * MIN_VIEWPORTS_FOR_SCRUBBER && (
         <Scrubber scroller={scroller} query={displayedQuery} height={height - paddingBottom} />
+      )}
+      {arrivalCount > 0 && (
+        <MoreAboveButton count={arrivalCount} onPress={() => scroller.scrollToIndex(0)} />
       )}
       {window && <SelectionBar selection={selection} window={window} />}
     </View>

@@ -23,7 +23,7 @@ export function DensityButton({ columns, variant }: DensityButtonProps): ReactEl
     <>
       <IconButton
         variant={variant}
-        icon={count === range.min ? 'grid-outline' : 'apps-outline'}
+        icon="grid-outline"
         label={t('grid.density.button', { count })}
         onPress={counts.length > 2 ? menu.open : toggleCount}
       />

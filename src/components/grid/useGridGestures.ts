@@ -21,7 +21,7 @@ interface GestureOptions {
   isPinchable: boolean;
 }
 
-interface GridGestures {
+export interface GridGestures {
   gesture: ComposedGesture;
   /** The list must not scroll under a pinch or a drag. */
   isActive: boolean;
@@ -34,7 +34,8 @@ export function useGridGestures(
   { columns, isSelectable, isPinchable }: GestureOptions,
 ): GridGestures {
   const [dragSelection] = useState(() => createDragSelection(scroller, selection));
-  const [isActive, setIsActive] = useState(false);
+  const [isDragging, setIsDragging] = useState(false);
+  const [isPinching, setIsPinching] = useState(false);
   const lastStepScale = useSharedValue(1);
 
   const drag = Gesture.Pan()
@@ -42,11 +43,11 @@ export function useGridGestures(
     .runOnJS(true)
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MS)
-    .onStart(({ x, y }) => setIsActive(dragSelection.start({ x, y })))
+    .onStart(({ x, y }) => setIsDragging(dragSelection.start({ x, y })))
     .onUpdate(({ x, y }) => dragSelection.move({ x, y }))
     .onEnd(() => {
       dragSelection.end();
-      setIsActive(false);
+      setIsDragging(false);
     });
 
   function addColumns(difference: number): void {
@@ -58,17 +59,16 @@ export function useGridGestures(
 
   const pinch = Gesture.Pinch()
     .enabled(isPinchable)
-    .onStart(({ scale }) => {
-      lastStepScale.set(scale);
-      scheduleOnRN(setIsActive, true);
-    })
+    // A list that started to scroll under two fingers would cancel the pinch before it activates.
+    .onTouchesDown(({ numberOfTouches }) => scheduleOnRN(setIsPinching, numberOfTouches > 1))
+    .onStart(({ scale }) => lastStepScale.set(scale))
     .onUpdate(({ scale }) => {
       const factor = scale / lastStepScale.get();
       if (factor < PINCH_STEP && factor > 1 / PINCH_STEP) return;
       lastStepScale.set(scale);
       scheduleOnRN(addColumns, factor > 1 ? -1 : 1);
     })
-    .onEnd(() => scheduleOnRN(setIsActive, false));
+    .onFinalize(() => scheduleOnRN(setIsPinching, false));
 
-  return { gesture: Gesture.Race(drag, pinch), isActive };
+  return { gesture: Gesture.Race(drag, pinch), isActive: isDragging || isPinching };
 }

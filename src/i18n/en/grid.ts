@@ -8,6 +8,7 @@ export const grid = {
     button: 'Tile size, {{count}} columns',
     columns: '{{count}} columns',
   },
+  moreAbove: '{{count}} more above',
   scrubber: { label: 'Jump to a date', monthFormat: 'MMM yyyy' },
   tile: {
     link: 'link to {{domain}}',

@@ -30,14 +30,6 @@ export interface Masonry {
   height: number;
 }
 
-function getColumnPitch({ contentWidth, columnCount }: GridMetrics): number {
-  return (contentWidth + layout.tileGap) / columnCount;
-}
-
-export function getMaxTileHeight(metrics: GridMetrics): number {
-  return getColumnPitch(metrics) * MAX_TILE_RATIO + metrics.captionHeight;
-}
-
 function getTileRatio({ width, height }: ImageSize): number {
   if (width <= 0 || height <= 0) return PLACEHOLDER_RATIO;
   return clamp(height / width, MIN_TILE_RATIO, MAX_TILE_RATIO);
@@ -53,7 +45,7 @@ export function layOutMasonry(
   metrics: GridMetrics,
   heightStep?: number,
 ): Masonry {
-  const columnPitch = getColumnPitch(metrics);
+  const columnPitch = (metrics.contentWidth + layout.tileGap) / metrics.columnCount;
   const width = columnPitch - layout.tileGap;
   const spacing = layout.tileGap + metrics.captionHeight;
   const frames: Frame[] = [];

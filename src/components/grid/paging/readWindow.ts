@@ -32,6 +32,11 @@ export function getEndIndex({ firstIndex, pages }: TileWindow): number {
   return pages.reduce((index, page) => index + page.tiles.length, firstIndex);
 }
 
+/** Returns how many results above the window are too few for a page, and wait to join its first. */
+export function countArrivals({ firstIndex }: TileWindow): number {
+  return firstIndex < MIN_PAGE_SIZE ? firstIndex : 0;
+}
+
 async function readTiles(
   database: Database,
   query: CaptureQuery,
@@ -71,7 +76,6 @@ export async function readNextPage(database: Database, window: TileWindow): Prom
   return { ...window, pages: [...window.pages, ...createPages(tiles)] };
 }
 
-/** A few results above the window stay unloaded: `rereadWindow` merges them into its first page. */
 export async function readPreviousPage(
   database: Database,
   window: TileWindow,
@@ -116,15 +120,16 @@ export async function rereadWindow(
   const isDepleted = tiles.length < Math.min(resultCount, MIN_PAGE_SIZE, loadedTiles.length / 2);
   if (firstIndex === null || isDepleted) return readWindowAt(database, query, window.firstIndex);
 
-  const keptTiles = tiles.length < limit ? tiles : dropUnloadedTail(tiles, loadedTiles);
+  const keptTiles = tiles.length < limit ? tiles : dropUnloadedTail(tiles, pages);
   return { query, resultCount, firstIndex, pages: updatePages(pages, keptTiles) };
 }
 
-/** Ends `tiles` where `loadedTiles` ended, but not in a page too short to be leveled. */
-function dropUnloadedTail(tiles: GridTile[], loadedTiles: GridTile[]): GridTile[] {
-  const loadedIds = new Set(loadedTiles.map((tile) => tile.id));
-  const endIndex = tiles.findLastIndex((tile) => loadedIds.has(tile.id)) + 1;
-  return tiles.slice(0, Math.max(endIndex, loadedTiles.length, PAGE_SIZE));
+/** Ends `tiles` where `pages` ended, unless that leaves the last page too short to be leveled. */
+function dropUnloadedTail(tiles: GridTile[], pages: TilePage[]): GridTile[] {
+  const lastPageIds = new Set(pages.at(-1)?.tiles.map((tile) => tile.id));
+  const isOnLastPage = (tile: GridTile): boolean => lastPageIds.has(tile.id);
+  if (tiles.filter(isOnLastPage).length < MIN_PAGE_SIZE) return tiles;
+  return tiles.slice(0, tiles.findLastIndex(isOnLastPage) + 1);
 }
 
 /** Keeps the page that holds the result at `index`, and `distance` pages on each side of it. */

@@ -28,6 +28,8 @@ const HANDLE_WIDTH = 26;
 const HANDLE_HEIGHT = 48;
 /** At rest the handle slides off the edge, except for this width. */
 const RESTING_WIDTH = 4;
+/** Keeps the handle beside the tiles, below a large title. */
+const TRACK_TOP = 72;
 const JUMP_INTERVAL_MS = 100;
 
 interface ScrubberProps {
@@ -55,7 +57,7 @@ export function Scrubber({ scroller, query, height }: ScrubberProps): ReactEleme
   const month = months[monthIndex];
   const label = month && format(month.startTime, t('grid.scrubber.monthFormat'));
 
-  const travel = Math.max(1, height - HANDLE_HEIGHT - spacing.sm);
+  const travel = Math.max(1, height - TRACK_TOP - HANDLE_HEIGHT);
   const progress = useSharedValue(position.getState().progress);
   const startProgress = useSharedValue(0);
   useEffect(
@@ -140,7 +142,7 @@ export function Scrubber({ scroller, query, height }: ScrubberProps): ReactEleme
 const useStyles = createStylesHook((palette) => ({
   row: {
     position: 'absolute',
-    top: spacing.xs,
+    top: TRACK_TOP,
     flexDirection: 'row',
     alignItems: 'center',
     overflow: 'hidden',

@@ -6,7 +6,7 @@ import { findCaptureIndex } from '@/library/queries/captureLists';
 import type { GridHandle } from '../gridRegistry';
 import type { Pager, ScrollRequest } from '../paging/pager';
 import { MIN_PAGE_SIZE } from '../paging/pages';
-import { getEndIndex } from '../paging/readWindow';
+import { countArrivals, getEndIndex } from '../paging/readWindow';
 import {
   findAnchorTop,
   findTile,
@@ -63,6 +63,8 @@ export function createScroller(database: Database, pager: Pager): Scroller {
   let viewport: Viewport | null = null;
   let anchor: ScrollAnchor | null = null;
   let handledRequest: ScrollRequest | null = null;
+  /** The result that the last jump aimed at, which counts as the top until the user scrolls. */
+  let targetIndex: number | null = null;
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -80,7 +82,7 @@ export function createScroller(database: Database, pager: Pager): Scroller {
       void pager.loadNext();
     } else if (window.firstIndex >= MIN_PAGE_SIZE) {
       if (top < preloadHeight) void pager.loadPrevious();
-    } else if (window.firstIndex > 0 && isNearTop(current)) {
+    } else if (countArrivals(window) > 0 && isNearTop(current)) {
       refresh();
     }
   }
@@ -89,13 +91,15 @@ export function createScroller(database: Database, pager: Pager): Scroller {
   function updatePosition(): void {
     if (!viewport || settleTimer || position.getState().isScrubbing) return;
     anchor = recordAnchor(viewport);
-    position.setState({ topIndex: getTopIndex(viewport), progress: getProgress(viewport) });
+    const topIndex = targetIndex ?? getTopIndex(viewport);
+    position.setState({ topIndex, progress: getProgress(viewport) });
     loadNearbyPages(viewport);
   }
 
   function jumpTo(top: number): void {
     const target = viewport;
     if (!target) return;
+    targetIndex = null;
     setTop(target, top);
     // Android runs the command before it mounts a new layout, and limits it to the old height.
     requestAnimationFrame(() => viewport === target && setTop(target, top));
@@ -110,6 +114,7 @@ export function createScroller(database: Database, pager: Pager): Scroller {
     const frame = layout.tiles[index - window.firstIndex];
     anchor = null;
     jumpTo(index > 0 && frame ? frame.y : -Infinity);
+    targetIndex = index;
   }
 
   function handleIdle(): void {
@@ -141,6 +146,7 @@ export function createScroller(database: Database, pager: Pager): Scroller {
     },
 
     handleScroll() {
+      if (!settleTimer) targetIndex = null;
       position.setState({ isScrolling: true });
       clearTimeout(idleTimer);
       idleTimer = setTimeout(handleIdle, IDLE_DELAY_MS);

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { playHaptic } from '@/components/ui/haptics';
 import { Touchable } from '@/components/ui/Touchable';
+import { getCaptureTitle } from '@/components/viewer/captureTitle';
 import type { CaptureQuery } from '@/library/collections';
 import { isVideoUrl } from '@/links/videoSites';
 import { createStylesHook, radius } from '@/theme';
@@ -31,10 +32,15 @@ export const TileContext = createContext<TileEnvironment | null>(null);
 function describeTile(tile: GridTile, t: TFunction): string {
   const linkKey = isVideoUrl(tile.sourceUrl) ? 'grid.tile.video' : 'grid.tile.link';
   return [
-    tile.title || t('common.untitled'),
+    getCaptureTitle(tile),
     tile.kind === 'link' && t(linkKey, { domain: tile.siteDomain ?? '' }),
     tile.isFavorite && t('grid.tile.favorite'),
     tile.isWaitingToUpload && t('grid.tile.waitingToUpload'),
+    tile.match &&
+      t('search.sourceLabel', {
+        source: t(`search.sources.${tile.match.source}`),
+        text: tile.match.snippet,
+      }),
   ]
     .filter(Boolean)
     .join(', ');

@@ -12,9 +12,8 @@ import type { TilePartProps } from '../tileParts';
 
 /** Fills a tile with the top of its thumbnail, or with the blur until that is on the device. */
 export function TileImage({ tile }: Pick<TilePartProps, 'tile'>): ReactElement {
-  const hasImage = tile.kind === 'image' || tile.width > 0;
-  const { state, uri } = useAssetUri(hasImage ? tile.thumbRef : null);
-  if (!hasImage) return <DomainPlaceholder domain={tile.siteDomain ?? ''} />;
+  const { state, uri } = useAssetUri(tile.thumbRef);
+  if (tile.thumbRef === null) return <DomainPlaceholder domain={tile.siteDomain ?? ''} />;
 
   const backgroundColor = uri ? tileColors.transparencyBackdrop : (tile.dominantColor ?? undefined);
   return (

@@ -25,7 +25,7 @@ interface TileMarksProps extends Pick<TilePartProps, 'tile' | 'height'> {
 export function TileMarks({ tile, height, isSelected }: TileMarksProps): ReactElement {
   const styles = useStyles();
   const isVideo = tile.kind === 'link' && isVideoUrl(tile.sourceUrl);
-  const hasCover = tile.kind === 'link' && tile.width > 0;
+  const hasCover = tile.kind === 'link' && tile.thumbRef !== null;
   const hasPlayMark = isVideo && hasCover && height >= MIN_HEIGHT_FOR_PLAY_MARK;
   return (
     <View aria-hidden style={[styles.frame, isSelected && styles.selectedFrame]}>
