@@ -1,3 +1,5 @@
+import { ApiError } from '@/api/errors';
+
 import { removeDeletedCaptures } from './cacheRemoval';
 import { getSyncErrorCode } from './errorCodes';
 import { canPushChanges, type Puller } from './pull';
@@ -15,11 +17,8 @@ export type SyncOutcome =
 async function exchangeChanges(context: SyncContext, puller: Puller): Promise<void> {
   for (;;) {
     const isCaughtUp = await puller.pullFeed(context).catch(async (error: unknown) => {
-      // A page may not fit on a full disk, but the queued edits can still reach the server.
-      if (
-        getSyncErrorCode(error) === 'deviceStorageFull' &&
-        (await canPushChanges(context.database))
-      ) {
+      // The device could not store a page, as on a full disk, but its edits can still be pushed.
+      if (!(error instanceof ApiError) && (await canPushChanges(context.database))) {
         await pushQueue(context);
       }
       throw error;
