@@ -130,3 +130,12 @@ test.each([
 
   expect(site.requests).toHaveLength(expectedCount);
 });
+
+test('simultaneous imports of one link save it once', async () => {
+  const items = [{ kind: 'link', url: `${site.url}/page` }] as const;
+  const importLink = () => device.importer.importItems(items, { boardId: null, tagNames: [] });
+
+  await Promise.all([importLink(), importLink()]);
+
+  expect(await device.listIds()).toHaveLength(1);
+});

@@ -1,3 +1,5 @@
+import PQueue from 'p-queue';
+
 import type { CaptureDestination } from '@/library/commands/importCommands';
 import { findImageByAssetRef, findLinkBySourceUrl } from '@/library/queries/captures';
 import { createLinkClient, type LinkClient } from '@/links/linkClient';
@@ -39,6 +41,9 @@ function deriveTitle(fileName: string | null): string | null {
 export function createImporter(options: ImporterOptions): Importer {
   const { database, commands, linkClient = createLinkClient() } = options;
   const coverFetcher = startCoverFetcher({ ...options, linkClient });
+
+  // Two imports of the same image must not both find that it is new.
+  const itemQueue = new PQueue({ concurrency: 1 });
 
   async function saveDuplicate(
     captureId: string,
@@ -84,13 +89,21 @@ export function createImporter(options: ImporterOptions): Importer {
     return { kind: 'saved', captureId: id };
   }
 
+  async function importItem(
+    item: ImportItem,
+    destination: CaptureDestination,
+  ): Promise<ImportOutcome> {
+    if (item.kind === 'rejected') return item;
+    return item.kind === 'image' ? importImage(item, destination) : importLink(item, destination);
+  }
+
   return {
     async importItems(items, destination, onProgress) {
       const outcomes: ImportOutcome[] = [];
       for (const item of items) {
-        if (item.kind === 'image') outcomes.push(await importImage(item, destination));
-        else if (item.kind === 'link') outcomes.push(await importLink(item, destination));
-        else outcomes.push(item);
+        outcomes.push(
+          await itemQueue.add(() => importItem(item, destination), { throwOnTimeout: true }),
+        );
         onProgress?.(outcomes.length);
       }
       return outcomes;

@@ -41,7 +41,10 @@ export function getShareQueue(files: FileService): ShareQueue {
 }
 
 export function showShare(share: PendingShare): void {
-  useImportStore.setState(({ shares }) => ({ shares: [...shares, share], isPostponed: false }));
+  useImportStore.setState(({ shares }) => ({
+    shares: [...shares.filter(({ id }) => id !== share.id), share],
+    isPostponed: false,
+  }));
 }
 
 export function hideShare(shareId: string): void {

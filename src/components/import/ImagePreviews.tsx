@@ -28,7 +28,7 @@ export function ImagePreviews({ images }: { images: readonly ImageItem[] }): Rea
             cachePolicy="none"
             contentFit={isSingle ? 'contain' : 'cover'}
             contentPosition={isSingle ? 'center' : 'top'}
-            style={StyleSheet.absoluteFill}
+            style={isSingle ? styles.wholeImage : StyleSheet.absoluteFill}
           />
           {hiddenCount > 0 && index === MAX_PREVIEW_COUNT - 1 && (
             <View style={styles.overflow}>
@@ -53,6 +53,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.surfaceRaised,
   },
   singleFrame: { height: 220, borderRadius: radius.card },
+  wholeImage: { flex: 1, margin: spacing.md },
   overflow: {
     flex: 1,
     alignItems: 'center',

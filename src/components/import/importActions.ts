@@ -6,6 +6,7 @@ import { i18n } from '@/i18n';
 import type { ImportOutcome } from '@/import/items';
 import type { PendingShare } from '@/import/shareQueue';
 import type { CaptureDestination } from '@/library/commands/importCommands';
+import { CommandError } from '@/library/commands/runner';
 import { getBoard } from '@/library/queries/boards';
 import type { FileService, IncomingContent, Services, Unsubscribe } from '@/services/types';
 import type { OpenLibrary } from '@/session/openLibrary';
@@ -30,6 +31,8 @@ export interface ImportTarget {
 /** Pastes and picks take turns, because they share one progress indicator. */
 const directImports = new PQueue({ concurrency: 1 });
 
+const savingShareIds = new Set<string>();
+
 /** Offers the shares that an earlier launch left unanswered, and then each new one. */
 export function receiveShares({ files, incomingShares }: Services): Unsubscribe {
   const shareQueue = getShareQueue(files);
@@ -44,10 +47,11 @@ export function receiveShares({ files, incomingShares }: Services): Unsubscribe 
   });
 }
 
-/** A sheet is easy to dismiss by accident, so this offers Undo. */
+/** A sheet is easy to dismiss by accident, so this offers Undo. A save in progress continues. */
 export function discardShare(files: FileService, share: PendingShare): void {
   const shareQueue = getShareQueue(files);
   hideShare(share.id);
+  if (savingShareIds.has(share.id)) return;
   shareQueue.remove(share.id).catch(explainFailure);
   if (share.items.every(({ kind }) => kind === 'rejected')) return;
   const restoreShare = (): void =>
@@ -76,26 +80,30 @@ async function reportOutcomes(
   }));
 }
 
-/** Saves a share and tells the user how that ended. Returns false if the share is still pending. */
+/** Saves a share and tells the user how that ended. After a failure the sheet offers it again. */
 export async function saveShare(
   target: ImportTarget,
   share: PendingShare,
   onProgress: (completedCount: number) => void,
 ): Promise<boolean> {
   const shareQueue = getShareQueue(target.files);
-  const importer = target.library.connection?.importer;
-  if (!importer) return false;
+  savingShareIds.add(share.id);
   try {
+    const importer = target.library.connection?.importer;
+    if (!importer) throw new CommandError('sample', 'The sample library has no importer');
     const outcomes = await importer.importItems(share.items, target.destination, onProgress);
     await shareQueue.remove(share.id);
     await reportOutcomes(target, outcomes);
+    hideShare(share.id);
+    shareQueue.deleteUnusedFiles().catch(explainFailure);
+    return true;
   } catch (error) {
     explainFailure(error);
+    showShare(share);
     return false;
+  } finally {
+    savingShareIds.delete(share.id);
   }
-  hideShare(share.id);
-  shareQueue.deleteUnusedFiles().catch(explainFailure);
-  return true;
 }
 
 /**
@@ -110,10 +118,7 @@ export function saveContent(target: ImportTarget, content: IncomingContent): Pro
     try {
       showProgress(0, Math.max(1, content.images.length));
       const share = await getShareQueue(target.files).add(content);
-      const isSaved = await saveShare(target, share, (count) =>
-        showProgress(count, share.items.length),
-      );
-      if (!isSaved) showShare(share);
+      await saveShare(target, share, (count) => showProgress(count, share.items.length));
     } catch (error) {
       explainFailure(error);
     } finally {
