@@ -10,6 +10,7 @@ from typing import Any
 from celery import Celery, Task
 from celery.schedules import schedule
 from flask import Flask
+from kombu import Queue
 
 from tearsheet.settings import Settings
 
@@ -45,6 +46,9 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         beat_schedule={"purge": {"task": "purge_expired", "schedule": schedule(PURGE_INTERVAL)}},
         beat_schedule_filename=str(settings.data_directory / "beat-schedule"),
         task_ignore_result=True,
+        # The worker alternates between the queues, so a reset code never waits for a large import.
+        task_queues=[Queue(name, routing_key=name) for name in ("celery", "renditions")],
+        task_routes={"render_asset": {"queue": "renditions"}},
         worker_enable_remote_control=False,
         # Without an event loop, which the file system transport lacks, other pools stall for
         # seconds between tasks. One task at a time also bounds the memory of decoded images.

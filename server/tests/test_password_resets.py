@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.support.device import EMAIL, OTHER_EMAIL, request_session
+from tests.support.device import EMAIL, OTHER_EMAIL, Device, request_session
 from tests.support.processes import wait_until
 
 NEW_PASSWORD = "a new password"
@@ -46,6 +46,18 @@ def test_worker_mails_a_code_that_sets_the_password(deployment, smtp_server):
     assert confirm_reset(client, read_code(message)).status_code == 204
     assert request_session(client, password=NEW_PASSWORD).status_code == 201
     assert read_code(message) not in deployment.read_log()
+
+
+def test_mail_does_not_wait_for_a_backlog_of_renditions(deployment, smtp_server):
+    upload_count = 10
+    deployment.environment |= smtp_server.environment
+    device = Device(deployment.start_server())
+    for index in range(upload_count):
+        device.upload(ref=str(index))
+    request_reset(device.client)
+    deployment.start_worker()
+    wait_until(lambda: "send_reset_code[" in deployment.read_log())
+    assert deployment.read_log().split("send_reset_code[")[0].count("succeeded") < upload_count
 
 
 def test_unknown_email_gets_202_and_no_mail(client, smtp_server):
