@@ -1,4 +1,4 @@
-import type { Stats } from 'node:fs';
+import { realpathSync, type Stats } from 'node:fs';
 import path from 'node:path';
 
 import { watch, type FSWatcher } from 'chokidar';
@@ -14,6 +14,22 @@ const WRITE_SETTLE_MS = 1000;
 /** Hidden files, such as the one that macOS writes a screenshot to first, and partial downloads. */
 const IGNORED_NAME = /^\.|\.(crdownload|download|part|tmp)$/i;
 
+/** Reports whether a symbolic link in `names` leads back to a directory earlier in that path. */
+function hasLinkCycle(directory: string, names: string[]): boolean {
+  const realPath = realpathSync(path.join(directory, ...names));
+  return names.some(
+    (_, index) => realpathSync(path.join(directory, ...names.slice(0, index))) === realPath,
+  );
+}
+
+function isIgnored(directory: string, filePath: string, stats?: Stats): boolean {
+  const names = path.relative(directory, filePath).split(path.sep).filter(Boolean);
+  if (names.some((name) => IGNORED_NAME.test(name))) return true;
+  if (stats?.isDirectory()) return hasLinkCycle(directory, names);
+  // Reading a named pipe or a device would never end.
+  return stats !== undefined && !stats.isFile() && !stats.isSymbolicLink();
+}
+
 /**
  * Reports every file under `directory`, resolves, and then reports each new or changed file until
  * the watcher is closed.
@@ -24,13 +40,7 @@ export async function watchDirectory(
   listener: DirectoryListener,
 ): Promise<FSWatcher> {
   const watcher = watch(directory, {
-    // Reading a named pipe or a device would never end.
-    ignored: (filePath, stats) =>
-      path
-        .relative(directory, filePath)
-        .split(path.sep)
-        .some((name) => IGNORED_NAME.test(name)) ||
-      (stats !== undefined && !stats.isFile() && !stats.isDirectory() && !stats.isSymbolicLink()),
+    ignored: (filePath, stats) => isIgnored(directory, filePath, stats),
     alwaysStat: true,
     awaitWriteFinish: { stabilityThreshold: WRITE_SETTLE_MS },
     // Polling is exempt from the system's limit on watched files, which a large import can exceed.
