@@ -70,7 +70,7 @@ function measureDistances(red: Uint8Array, green: Uint8Array, blue: Uint8Array):
   );
 }
 
-/** Returns the typical step between nearby pixels of the calmer of the two margin rows. */
+/** Returns the typical step between nearby pixels of the smoother of the two margin rows. */
 function measureClutter(values: Uint8Array, width: number): number {
   const distance = Math.ceil(values.length / width / 4);
   const measureRow = (row: Uint8Array): number =>

@@ -39,7 +39,7 @@ interface Pass {
   readBoxes: Box[];
 }
 
-/** A doubtful line is read again at the next height, since each one yields other errors. */
+/** A low-confidence line is read again at the next height, since each one yields other errors. */
 const LINE_HEIGHTS = [36, 52];
 /** A candidate is skipped if it shares this much of its area with one that was read. */
 const SAME_BOX_SHARE = 0.9;
@@ -89,7 +89,7 @@ async function readLine(pass: Pass, line: Line): Promise<void> {
       );
       pass.readings.push(reading);
       if (reading.length > 0 && reading.every(isConfident)) return;
-      // Short doubtful words are icons or texture, which another height does not improve.
+      // Short low-confidence words are icons or texture, which another height does not improve.
       if (reading.every((word) => isConfident(word) || word.text.length < 4)) break;
     }
   }

@@ -22,14 +22,14 @@ test('separate words win over a less confident reading without the space', () =>
   expect(selectTexts([buildWord('Justnow', 88)], separate)).toEqual(['Just', 'now']);
 });
 
-test('a doubtful word is kept beside a confident one', () => {
+test('a low-confidence word is kept beside a confident one', () => {
   expect(selectTexts([buildWord('Visit', 95), buildWord('kelp.example', 12, 60)])).toEqual([
     'Visit',
     'kelp.example',
   ]);
 });
 
-test('short or doubtful words alone are noise', () => {
+test('short or low-confidence words alone are noise', () => {
   expect(selectTexts([buildWord('ee', 90)], [buildWord('wore', 60, 100)])).toEqual([]);
 });
 

@@ -94,7 +94,7 @@ export function selectWords(readings: Reading[]): Word[] {
   return selected.map(({ word }) => word);
 }
 
-/** Texture and icons can look like two or three doubtful letters, but hardly like more. */
+/** Texture and icons can look like two or three low-confidence letters, but hardly like more. */
 function isCertainlyText(reading: Reading): boolean {
   const lengths = reading.filter(isConfident).map((word) => countCharacters(word.text));
   return (
@@ -112,7 +112,7 @@ function dropNoise(reading: Reading): Word[] {
   return words.slice(words.findIndex(hasCharacters), words.findLastIndex(hasCharacters) + 1);
 }
 
-/** Tesseract doubts names and addresses that it reads correctly, so a long word needs less. */
+/** Correctly read names and addresses get a low confidence, so a long word needs less. */
 function getMinConfidence({ text }: Word, isInTextLine: boolean): number {
   const length = countCharacters(text);
   if (length >= 8) return 0;
