@@ -4,7 +4,8 @@ import { readRecords } from '@/records/store';
 
 import { openTestLibrary, type TestLibrary } from '../../../dev/fixtures/library';
 import { buildBoard, buildCanvasItem, buildCapture } from '../../../dev/fixtures/records';
-import { createFrameAllocator, type Frame } from '../canvasPlacement';
+import type { Frame } from '@/canvas/geometry';
+import { createFrameAllocator } from '../canvasPlacement';
 import { deriveCanvasItemId } from '../derivedIds';
 import { loadRecords } from '../loadRecords';
 import { listCanvasEntries } from '../queries/canvas';

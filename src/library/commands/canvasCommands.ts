@@ -1,9 +1,10 @@
 import type { Edit } from '@/api/edits';
 import type { CanvasItem } from '@/api/records';
 import type { SqlReader } from '@/db/database';
+import type { Frame } from '@/canvas/geometry';
 import { readCanvasItemsBy, readRecords } from '@/records/store';
 
-import { getFrontZ, type Frame, type PlacedItem } from '../canvasPlacement';
+import { getFrontZ, type PlacedItem } from '../canvasPlacement';
 import { canvasItemSchema } from '../inputRules';
 import { listBoards } from '../queries/boards';
 import { readCanvasEntries } from '../queries/canvas';

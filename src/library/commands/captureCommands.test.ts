@@ -5,6 +5,7 @@ import { readRecords } from '@/records/store';
 import { openTestLibrary, type TestLibrary } from '../../../dev/fixtures/library';
 import { buildBoard, buildCapture, buildTag } from '../../../dev/fixtures/records';
 import { deriveTagId } from '../derivedIds';
+import { loadRecords } from '../loadRecords';
 import { listTags } from '../queries/facets';
 import { listTilesById } from '../queries/tiles';
 
@@ -114,6 +115,18 @@ describe('tags', () => {
     expect(await listTags(database)).toEqual([
       { id: 'desktop-id', name: 'Serif', captureCount: 1 },
     ]);
+  });
+
+  test('a deleted tag is restored with its name', async () => {
+    await loadRecords(database, {
+      tag: [buildTag(deriveTagId('old'), { name: 'old', deleted: true })],
+    });
+    await commands.addTags(['a'], ['old']);
+    expect((await readQueue())[0]).toEqual({
+      entity: 'tag',
+      op: 'update',
+      payload: '{"name":"old","deleted":false}',
+    });
   });
 
   test('one invalid name adds none of the tags', async () => {

@@ -48,16 +48,15 @@ function resolveEdit(edit: Edit, stored: Fields | undefined): ReversibleEdit | n
   if (edit.op === 'delete') {
     return stored.deleted ? null : { edit, inverse: createUpdate({ deleted: false }) };
   }
-  if (edit.op === 'create' && !stored.deleted) return null;
+  if (edit.op === 'create') {
+    // The server ignores a create for an id that it knows, so a derived id is restored instead.
+    // It gets every field, because the server may have erased the deleted record's content.
+    const restoration = createUpdate({ ...edit.payload, deleted: false });
+    return stored.deleted ? { edit: restoration, inverse: deletion } : null;
+  }
+  if (stored.deleted) return edit.payload.deleted === false ? { edit, inverse: deletion } : null;
 
   const { changes, inverseChanges } = diffFields(edit.payload, stored);
-  if (stored.deleted) {
-    // The server ignores a create for an id that it knows, so a derived id is restored instead.
-    const isRestore = edit.op === 'create' || edit.payload.deleted === false;
-    return isRestore
-      ? { edit: createUpdate({ ...changes, deleted: false }), inverse: deletion }
-      : null;
-  }
   if (Object.keys(changes).length === 0) return null;
   return { edit: { ...edit, payload: changes } as Edit, inverse: createUpdate(inverseChanges) };
 }
