@@ -3,7 +3,7 @@ import type { SqlReader, Transaction } from '@/db/database';
 import { appendPalettes } from '@/search/paletteLog';
 import { addTextDocuments, listSearchFields, removeTextDocuments } from '@/search/textIndex';
 
-import { updateFacets, type FacetChange } from './facets';
+import { updateFacets, type CaptureChange } from './facets';
 import { assignSortKeys, type KeyedCapture } from './sortKeys';
 
 /**
@@ -65,12 +65,12 @@ async function listChanges(
   reader: SqlReader,
   ids: readonly string[],
   captures: readonly Capture[],
-): Promise<FacetChange[]> {
+): Promise<CaptureChange[]> {
   const unkeyedCaptures = new Map<string, Capture>();
   for (const capture of captures) if (!capture.deleted) unkeyedCaptures.set(capture.id, capture);
 
   const storedCaptures = await readKeyedCaptures(reader, 'SELECT value FROM json_each(?)', ids);
-  const changes = storedCaptures.map(({ sortKey, capture: previous }): FacetChange => {
+  const changes = storedCaptures.map(({ sortKey, capture: previous }): CaptureChange => {
     const current = unkeyedCaptures.get(previous.id);
     if (current?.createdAt !== previous.createdAt) return { sortKey, previous, current: undefined };
     unkeyedCaptures.delete(previous.id);
@@ -82,17 +82,17 @@ async function listChanges(
   return changes;
 }
 
-function listPrevious(changes: readonly FacetChange[]): KeyedCapture[] {
+function listPrevious(changes: readonly CaptureChange[]): KeyedCapture[] {
   return changes.flatMap(({ sortKey, previous }) =>
     previous ? { sortKey, capture: previous } : [],
   );
 }
 
-function listCurrent(changes: readonly FacetChange[]): KeyedCapture[] {
+function listCurrent(changes: readonly CaptureChange[]): KeyedCapture[] {
   return changes.flatMap(({ sortKey, current }) => (current ? { sortKey, capture: current } : []));
 }
 
-function hasTextChanged({ previous, current }: FacetChange): boolean {
+function hasTextChanged({ previous, current }: CaptureChange): boolean {
   return (
     !previous ||
     !current ||
@@ -104,7 +104,7 @@ function hasTextChanged({ previous, current }: FacetChange): boolean {
   );
 }
 
-function hasPaletteChanged({ previous, current }: FacetChange): boolean {
+function hasPaletteChanged({ previous, current }: CaptureChange): boolean {
   return (
     !previous || !current || JSON.stringify(previous.palette) !== JSON.stringify(current.palette)
   );
@@ -112,7 +112,7 @@ function hasPaletteChanged({ previous, current }: FacetChange): boolean {
 
 async function updateTiles(
   transaction: Transaction,
-  changes: readonly FacetChange[],
+  changes: readonly CaptureChange[],
 ): Promise<void> {
   await transaction.query(
     'DELETE FROM captures WHERE sort_key IN (SELECT value FROM json_each(?))',
@@ -145,7 +145,7 @@ async function updateTiles(
 
 async function updateTextIndex(
   transaction: Transaction,
-  changes: readonly FacetChange[],
+  changes: readonly CaptureChange[],
 ): Promise<void> {
   if (changes.length === 0) return;
   await removeTextDocuments(

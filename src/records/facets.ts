@@ -10,7 +10,8 @@ export type FacetKey =
   | 'pending'
   | `${'board' | 'site' | 'tag' | 'descriptor'}:${string}`;
 
-export interface FacetChange {
+/** What a sort key listed before a write, and what it lists after it. */
+export interface CaptureChange {
   sortKey: number;
   previous: Capture | undefined;
   current: Capture | undefined;
@@ -77,7 +78,7 @@ async function writeMembers(
 
 export async function updateFacets(
   transaction: Transaction,
-  changes: readonly FacetChange[],
+  changes: readonly CaptureChange[],
 ): Promise<void> {
   const addedMembers: MembersByFacet = new Map();
   const removedMembers: MembersByFacet = new Map();

@@ -78,7 +78,8 @@ function createColorSearch(database: Database): ColorSearch {
   }
 
   return {
-    loadIndex: () => queue.add(updateIndex),
+    // The next search repeats a failed read and reports its error.
+    loadIndex: () => queue.add(updateIndex).catch(() => undefined),
     rankCaptures: (colors, candidates) =>
       queue.add(() => getRanking(colors, candidates), { throwOnTimeout: true }),
   };

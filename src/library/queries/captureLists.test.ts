@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import type { Capture } from '@/api/records';
 import type { Database } from '@/db/database';
 import { removeRecords } from '@/records/store';
+import { getColorSearch } from '@/search/colorSearch';
 
 import { openTestLibrary } from '../../../dev/fixtures/library';
 import { buildCapture, buildTag } from '../../../dev/fixtures/records';
@@ -121,6 +122,8 @@ function checkQueries(
           );
           for (const capture of written) captures.set(capture.id, capture);
           for (const id of removedIds) captures.delete(id);
+          // Makes the color index catch up between writes instead of loading once at the end.
+          await getColorSearch(database).loadIndex();
         }
         const searchReference = createReferenceSearch([...captures.values()], TAGS);
         for (const query of queries) {
