@@ -1,4 +1,4 @@
-import { getButton, getHomeEntry, getTiles, openTab } from './support/actions';
+import { getButton, getHomeEntry, getTiles, openSampleLibrary, openTab } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   createCaptureEdit,
@@ -8,6 +8,7 @@ import {
   getSwatch,
   searchFor,
 } from './support/search';
+import { getPager } from './support/viewer';
 
 test('a word that occurs only inside an image finds it, and is marked on the tile', async ({
   app,
@@ -41,10 +42,11 @@ test('text and color search work offline', async ({ app, context }) => {
   await expect(getResult(app, 'Crimson silk')).toBeVisible();
 });
 
-test('results stay on screen between keystrokes', async ({ app }) => {
-  await searchFor(app, 'c');
-  await expect(getTiles(app).first()).toBeVisible();
-  const tileCounts = await app.evaluateHandle(() => {
+test('results stay on screen between keystrokes', async ({ page }) => {
+  await openSampleLibrary(page);
+  await searchFor(page, 'c');
+  await expect(getTiles(page).first()).toBeVisible();
+  const tileCounts = await page.evaluateHandle(() => {
     const counts: number[] = [];
     new MutationObserver(() =>
       counts.push(document.querySelectorAll('[data-testid="match-caption"]').length),
@@ -52,61 +54,66 @@ test('results stay on screen between keystrokes', async ({ app }) => {
     return counts;
   });
 
-  await getSearchInput(app).pressSequentially('ardamom', { delay: 40 });
+  await getSearchInput(page).pressSequentially('ardamom', { delay: 40 });
 
-  await expect(getResultCount(app)).toHaveText('1 capture');
+  await expect(getResultCount(page)).toHaveText('1 capture');
   expect(Math.min(...(await tileCounts.jsonValue()))).toBe(1);
 });
 
-test('a search from a board stays inside it until its chip is removed', async ({ app }) => {
-  await getHomeEntry(app, 'Mobile UI').click();
-  await getButton(app, 'Search this collection').click();
-  await expect(getSearchInput(app)).toBeFocused();
-  await getSearchInput(app).fill('charts');
-  await expect(getResult(app, 'Savings overview')).toBeVisible();
-  await expect(getResult(app, 'Revenue dashboard')).toBeHidden();
+test('a search from a board stays inside it until its chip is removed', async ({ page }) => {
+  await openSampleLibrary(page);
+  await getHomeEntry(page, 'Mobile UI').click();
+  await getButton(page, 'Search this collection').click();
+  await expect(getSearchInput(page)).toBeFocused();
+  await getSearchInput(page).fill('charts');
+  await expect(getResult(page, 'Savings overview')).toBeVisible();
+  await expect(getResult(page, 'Revenue dashboard')).toBeHidden();
 
-  await getButton(app, 'Stop searching only in Mobile UI').click();
+  await getButton(page, 'Stop searching only in Mobile UI').click();
 
-  await expect(getResult(app, 'Revenue dashboard')).toBeVisible();
+  await expect(getResult(page, 'Revenue dashboard')).toBeVisible();
 });
 
-test('a suggestion completes a tag', async ({ app }) => {
-  await searchFor(app, 'onb');
+test('a suggestion completes a tag', async ({ page }) => {
+  await openSampleLibrary(page);
+  await searchFor(page, 'onb');
 
-  await getButton(app, 'Tag: onboarding').click();
+  await getButton(page, 'Tag: onboarding').click();
 
-  await expect(getSearchInput(app)).toHaveValue('onboarding');
+  await expect(getSearchInput(page)).toHaveValue('onboarding');
 });
 
-test('without results, the word that prevents a match can be removed', async ({ app }) => {
-  await searchFor(app, 'cardamom zebra');
-  await expect(app.getByText('1 capture is still waiting for text recognition')).toBeVisible();
+test('without results, the word that prevents a match can be removed', async ({ page }) => {
+  await openSampleLibrary(page);
+  await searchFor(page, 'cardamom zebra');
+  await expect(page.getByText('1 capture is still waiting for text recognition')).toBeVisible();
 
-  await getButton(app, /^Remove “zebra”/).click();
+  await getButton(page, /^Remove “zebra”/).click();
 
-  await expect(getSearchInput(app)).toHaveValue('cardamom');
-  await expect(getResult(app, 'Recipe detail')).toBeVisible();
+  await expect(getSearchInput(page)).toHaveValue('cardamom');
+  await expect(getResult(page, 'Recipe detail')).toBeVisible();
 });
 
-test('a finished search can be repeated from the recent searches', async ({ app }) => {
-  await searchFor(app, 'cardamom');
-  await getSearchInput(app).press('Enter');
-  await getButton(app, 'Clear').click();
+test('a finished search can be repeated from the recent searches', async ({ page }) => {
+  await openSampleLibrary(page);
+  await searchFor(page, 'cardamom');
+  await getSearchInput(page).press('Enter');
+  await getButton(page, 'Clear').click();
 
-  await getButton(app, 'cardamom').click();
+  await getButton(page, 'cardamom').click();
 
-  await expect(getResult(app, 'Recipe detail')).toBeVisible();
+  await expect(getResult(page, 'Recipe detail')).toBeVisible();
 });
 
-test('the search is still there after a visit to another tab', async ({ app }) => {
-  await getHomeEntry(app, 'Onboarding').click();
-  await getSearchInput(app).fill('cardamom');
+test('the search is still there after a visit to another tab', async ({ page }) => {
+  await openSampleLibrary(page);
+  await getHomeEntry(page, 'Onboarding').click();
+  await getSearchInput(page).fill('cardamom');
 
-  await openTab(app, 'Library');
-  await openTab(app, 'Search');
+  await openTab(page, 'Library');
+  await openTab(page, 'Search');
 
-  await expect(getSearchInput(app)).toHaveValue('cardamom');
+  await expect(getSearchInput(page)).toHaveValue('cardamom');
 });
 
 test('percent signs and quotes reach the viewer as typed', async ({ app, seededAccount }) => {
@@ -120,7 +127,7 @@ test('percent signs and quotes reach the viewer as typed', async ({ app, seededA
   await searchFor(app, text);
   await expect(getResultCount(app)).toHaveText('2 captures');
 
-  await getResult(app, 'second').click();
+  await getTiles(app).last().click();
 
-  await expect(app.getByText('2 / 2')).toBeVisible();
+  await expect(getPager(app)).toHaveAttribute('aria-valuetext', /^2\D+2$/);
 });

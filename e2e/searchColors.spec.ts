@@ -1,4 +1,11 @@
-import { getButton, getTiles, getToast, openTab, signInToLibrary } from './support/actions';
+import {
+  getButton,
+  getTiles,
+  getToast,
+  openSampleLibrary,
+  openTab,
+  signInToLibrary,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createCaptureEdit, getResult, getResultCount, getSwatch } from './support/search';
 import { dragFinger } from './support/touch';
@@ -41,32 +48,36 @@ test('acceptance 08: red ranks the red capture first and excludes the blue one',
   await expect(getTiles(page)).toHaveText([/Mostly red/, /A little red/]);
 });
 
-test('a hex value is checked, then searched', async ({ app }) => {
-  await openTab(app, 'Search');
-  await getButton(app, 'Custom color').click();
-  await app.getByLabel('Hex value').fill('#12453');
-  await getButton(app, 'Search this color').click();
-  await expect(app.getByText('Enter 3 or 6 hex digits')).toBeVisible();
+test('a hex value is checked, then searched', async ({ page }) => {
+  await openSampleLibrary(page);
+  await openTab(page, 'Search');
+  await getButton(page, 'Custom color').click();
+  await page.getByLabel('Hex value').fill('#12453');
+  await getButton(page, 'Search this color').click();
+  await expect(page.getByText('Enter 3 or 6 hex digits')).toBeVisible();
 
-  await app.getByLabel('Hex value').fill('124533');
-  await getButton(app, 'Search this color').click();
+  await page.getByLabel('Hex value').fill('124533');
+  await getButton(page, 'Search this color').click();
 
-  await expect(getSwatch(app, 'Green #124533')).toBeChecked();
-  await expect(getTiles(app).first()).toHaveAccessibleName(/Fraunces specimen/);
+  await expect(getSwatch(page, 'Green #124533')).toBeChecked();
+  await expect(getTiles(page).first()).toHaveAccessibleName(/Fraunces specimen/);
 });
 
-test('dragging down the color pad darkens the color and leaves the sheet open', async ({ app }) => {
-  await openTab(app, 'Search');
-  await getButton(app, 'Custom color').click();
-  const pad = app.getByTestId('shade-pad');
-  await expect(getButton(app, 'Search this color')).toBeInViewport({ ratio: 1 });
+test('dragging down the color pad darkens the color and leaves the sheet open', async ({
+  page,
+}) => {
+  await openSampleLibrary(page);
+  await openTab(page, 'Search');
+  await getButton(page, 'Custom color').click();
+  const pad = page.getByTestId('shade-pad');
+  await expect(getButton(page, 'Search this color')).toBeInViewport({ ratio: 1 });
   await pad.click({ trial: true });
   const { x, y, height } = (await pad.boundingBox())!;
 
-  await dragFinger(app, { x: x + 100, y: y + 30 }, { x: x + 100, y: y + height + 40 });
+  await dragFinger(page, { x: x + 100, y: y + 30 }, { x: x + 100, y: y + height + 40 });
 
-  await expect(app.getByLabel('Hex value')).toHaveValue('#000000');
-  await expect(getButton(app, 'Search this color')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Hex value')).toHaveValue('#000000');
+  await expect(getButton(page, 'Search this color')).toBeInViewport({ ratio: 1 });
 });
 
 test('the eyedropper adds a color from a chosen capture', async ({ app }) => {

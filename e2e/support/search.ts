@@ -30,7 +30,13 @@ export async function searchFor(page: Page, text: string): Promise<void> {
   await expect(getResultCount(page)).toBeVisible();
 }
 
-/** Returns the edit that creates a capture without an image file. */
+/** Returns the edit that creates a link without a cover, which needs no upload. */
 export function createCaptureEdit(entityId: string, fields: Partial<Capture>): Edit {
-  return { entity: 'capture', entityId, op: 'create', payload: buildCapture(entityId, fields) };
+  const link = { kind: 'link', assetRef: null, thumbRef: null, width: 0, height: 0 } as const;
+  const payload = buildCapture(entityId, {
+    ...link,
+    sourceUrl: 'https://example.test/',
+    ...fields,
+  });
+  return { entity: 'capture', entityId, op: 'create', payload };
 }

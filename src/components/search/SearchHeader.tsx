@@ -82,6 +82,8 @@ function QueryField({
       onChangeText={(text) => {
         setSearchInputText(text);
         applyInputText();
+        // The clear button starts the next search.
+        if (text === '') inputRef.current?.focus();
       }}
       onSubmitEditing={() => {
         refineSearch();

@@ -34,9 +34,11 @@ export function SearchScreen(): ReactElement {
   const query = useSearchStore((state) => state.query);
   const isSaved = useActiveSavedSearch() !== undefined;
   const [shownResults, setShownResults] = useState<ShownResults | null>(null);
-  const [isChoosingCapture, setIsChoosingCapture] = useState(false);
+  // Tied to one query, so that opening another search from the sidebar closes the chooser.
+  const [chooserQuery, setChooserQuery] = useState<CaptureQuery | null>(null);
+  const isChoosingCapture = chooserQuery === query;
   useSearchRequest(inputRef);
-  useBackButton(isChoosingCapture && isFocused, () => setIsChoosingCapture(false));
+  useBackButton(isChoosingCapture && isFocused, () => setChooserQuery(null));
 
   const isSearching = hasSearchFilters(query) || isSaved;
   if (!isSearching && shownResults) setShownResults(null);
@@ -54,14 +56,14 @@ export function SearchScreen(): ReactElement {
     if (isFocused) void getColorSearch(database).loadIndex();
   }, [database, isFocused]);
 
-  if (isChoosingCapture) return <CaptureChooser onClose={() => setIsChoosingCapture(false)} />;
+  if (isChoosingCapture) return <CaptureChooser onClose={() => setChooserQuery(null)} />;
 
   return (
     <View style={styles.fill}>
       <SearchHeader
         inputRef={inputRef}
         onSubmit={recordSearch}
-        onStartEyedropper={() => setIsChoosingCapture(true)}
+        onStartEyedropper={() => setChooserQuery(query)}
       />
       <View style={styles.fill}>
         {/* The start state stays until the first results have loaded behind it. */}

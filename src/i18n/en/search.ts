@@ -24,7 +24,7 @@ export const search = {
   },
   noResults: {
     title: 'No captures found',
-    broaden: 'Nothing matches all of that. Try it with one thing less.',
+    broaden: 'A broader search does find some.',
     respell: 'Check the spelling, or type just the start of a word.',
     recolor: 'Nothing here is close to that color. Try a neighboring one.',
     empty: 'There is nothing here yet.',

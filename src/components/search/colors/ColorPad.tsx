@@ -44,8 +44,8 @@ export function ColorPad({
   const [{ width }, onLayout] = useMeasuredSize();
   const moveThumb = ({ x, y }: Position): void =>
     onMove({ x: getFraction(x, width), y: getFraction(y, height) });
-  // Activating without a distance keeps the surrounding sheet from taking the drag.
-  const pan = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(moveThumb).onUpdate(moveThumb);
+  // Activating at the first movement cancels the gestures of the surrounding sheet.
+  const pan = Gesture.Pan().runOnJS(true).minDistance(1).onBegin(moveThumb).onUpdate(moveThumb);
 
   return (
     <GestureDetector gesture={pan}>

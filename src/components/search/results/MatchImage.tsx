@@ -49,7 +49,7 @@ export function MatchImage({ tile, width, height }: TilePartProps): ReactElement
 
   // The tree is the same with and without a match, so that the thumbnail never reloads.
   return (
-    <View style={[styles.layer, frame ?? thumbSize]}>
+    <View aria-hidden style={[styles.layer, frame ?? thumbSize]}>
       <View style={thumbSize}>
         <TileImage tile={tile} />
       </View>

@@ -51,7 +51,7 @@ export function NoResults({ query }: { query: CaptureQuery }): ReactElement | nu
   return (
     // The offers stay near the top, above the keyboard.
     <View style={styles.content}>
-      <View>
+      <View style={styles.message}>
         <EmptyState
           icon="search"
           title={t('search.noResults.title')}
@@ -91,5 +91,6 @@ export function NoResults({ query }: { query: CaptureQuery }): ReactElement | nu
 
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: spacing.md },
+  message: { marginVertical: -spacing.md },
   clearButton: { alignSelf: 'center', marginBottom: spacing.md },
 });

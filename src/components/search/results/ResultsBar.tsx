@@ -11,7 +11,7 @@ import type { CaptureQuery } from '@/library/collections';
 import { listSuggestions } from '@/library/searchSuggestions';
 import { useWindowLayout } from '@/navigation/useWindowLayout';
 import { refineSearch, useSearchStore } from '@/stores/searchStore';
-import { layout, radius, spacing } from '@/theme';
+import { createStylesHook, layout, radius, spacing } from '@/theme';
 
 import { SaveSearchButton } from '../saved/SaveSearchButton';
 import { SOURCE_ICONS } from '../sourceIcons';
@@ -27,11 +27,13 @@ interface ResultsBarProps {
 /** Suggestions share this row with the count, so that the results never shift while typing. */
 export function ResultsBar({ query, resultCount }: ResultsBarProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const sideMargins = useSideMargins();
   const isNarrow = useWindowLayout().navigationKind === 'tabs';
   const vocabulary = useSearchVocabulary();
   const isTyping = useSearchStore((state) => state.isTyping);
   const suggestions = isTyping && vocabulary ? listSuggestions(vocabulary, query) : [];
+  const isCrowded = isNarrow && suggestions.length > 0;
 
   return (
     <View style={[styles.bar, sideMargins]}>
@@ -74,14 +76,15 @@ export function ResultsBar({ query, resultCount }: ResultsBarProps): ReactElemen
           />
         ))}
       </ScrollView>
+      {isCrowded && <View style={styles.divider} />}
       <View style={styles.saveButton}>
-        <SaveSearchButton isIconOnly={isNarrow && suggestions.length > 0} />
+        <SaveSearchButton isIconOnly={isCrowded} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   bar: {
     minHeight: layout.touchTarget + spacing.sm,
     flexDirection: 'row',
@@ -98,6 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   suggestions: { flex: 1, flexBasis: 0, marginLeft: spacing.md },
-  suggestionsContent: { alignItems: 'center', gap: spacing.sm },
+  suggestionsContent: { alignItems: 'center', gap: spacing.sm, paddingRight: spacing.sm },
+  divider: { width: StyleSheet.hairlineWidth, height: 36, backgroundColor: palette.borderStrong },
   saveButton: { flexShrink: 1 },
-});
+}));
