@@ -37,8 +37,8 @@ export function createTermFinder(terms: readonly string[]): (text: string) => Te
   };
 }
 
-/** A term contains no ASCII punctuation, so it needs no escaping. */
-function createTermPattern(term: string): RegExp {
+/** Matches `term` in folded text. A term contains no ASCII punctuation, so it needs no escaping. */
+export function createTermPattern(term: string): RegExp {
   const source = isUnspacedTerm(term)
     ? Array.from(term).join('\\s*')
     : `(?<=^|[^a-z0-9\\u0080-\\u{10ffff}]|[${UNSPACED_CHARACTERS}])${term}`;
