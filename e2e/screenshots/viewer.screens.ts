@@ -24,6 +24,8 @@ describeScreens(() => {
 
   test('viewer states', async ({ app, seededAccount, context, takeScreenshot }) => {
     await openCapture(app, await findCapture(seededAccount, 'Walking tours, full page'), 'walk');
+    await expect(app.getByTestId('viewer-image').locator('img')).toHaveCount(2);
+    await expect(app.getByText('Loading the full image')).toBeHidden();
     await takeScreenshot('viewer-tall');
 
     const link = await findCapture(seededAccount, 'Notes on optical sizing');

@@ -80,3 +80,14 @@ export function pinchFingers(
   ]);
   return moveFingers(page, paths, {});
 }
+
+/** Sends both taps without waiting in between, so that a busy machine cannot separate them. */
+export async function doubleTap(page: Page, point: Point): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const sendTap = () => [
+    session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] }),
+    session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  ];
+  await Promise.all([...sendTap(), ...sendTap()]);
+  await session.detach();
+}

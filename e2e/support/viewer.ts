@@ -6,8 +6,9 @@ import sharp from 'sharp';
 import type { Capture } from '@/api/records';
 
 import { buildCapture } from '../../dev/fixtures/records';
-import { getButton, getHomeEntry, getTiles } from './actions';
+import { getButton, getHomeEntry, getTiles, signInToLibrary } from './actions';
 import type { ServerAccount } from './serverAccount';
+import { dragFinger } from './touch';
 
 interface Box {
   x: number;
@@ -46,6 +47,30 @@ export async function uploadCapture(
     { entity: 'capture', entityId: capture.id, op: 'create', payload: capture },
   ]);
   return capture;
+}
+
+/** Signs in to a library of landscape images, which the grid shows in the order of `fieldsList`. */
+export async function signInWithCaptures(
+  page: Page,
+  account: ServerAccount,
+  fieldsList: Partial<Capture>[],
+): Promise<void> {
+  const bytes = await createColorTable(800, 600, [['#e02020', '#2040e0']]);
+  for (const [index, fields] of fieldsList.entries()) {
+    const createdAt = new Date(Date.UTC(2026, 0, 31 - index)).toISOString();
+    await uploadCapture(account, bytes, { createdAt, ...fields });
+  }
+  await signInToLibrary(page, account);
+}
+
+export async function expectPage(page: Page, title: string, position: string): Promise<void> {
+  await expect(getPager(page)).toHaveAccessibleName(title);
+  await expect(getPager(page)).toHaveAttribute('aria-valuetext', position);
+}
+
+/** Swipes to the next capture for a `step` of 1, and to the previous one for -1. */
+export async function swipePage(page: Page, step: 1 | -1): Promise<void> {
+  await dragFinger(page, { x: 195 + step * 140, y: 420 }, { x: 195 - step * 140, y: 420 });
 }
 
 /** The pager. Its label is the current capture's title, and its value the position. */

@@ -5,6 +5,6 @@ export const viewerColors = {
   activeMatchFill: 'rgba(255, 112, 67, 0.36)',
   /** Keeps the top bar readable while the image lies beneath it. */
   barScrim: 'rgba(8, 10, 16, 0.86)',
-  magnifierOuterLine: 'rgba(0, 0, 0, 0.55)',
+  magnifierOuterLine: 'rgba(0, 0, 0, 0.7)',
   magnifierInnerLine: '#ffffff',
 };

@@ -82,7 +82,7 @@ export function DetailsContent({
       </View>
 
       {capture.palette.length > 0 && (
-        <Section title={t('details.colors')}>
+        <Section title={t('details.colors')} footer={t('details.colorsHint')}>
           <PaletteBar
             colors={capture.palette}
             onSearch={(hex) => onLeave(() => openSearch({ colors: [hex] }))}

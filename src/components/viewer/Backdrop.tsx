@@ -5,6 +5,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import type { PaletteColor } from '@/api/records';
 import { convertHexToLab, getChroma } from '@/images/lab';
+import type { ImageSize } from '@/images/pixels';
 import { usePalette } from '@/theme';
 
 import { getDismissFraction } from './transition';
@@ -13,13 +14,21 @@ import type { ViewerMotion } from './viewerMotion';
 
 /** Light colors get less, so that the top bar's text keeps its contrast on any of them. */
 const MAX_GLOW_OPACITY = 0.4;
+/** Android rasterizes an SVG on the UI thread, so a glow is drawn small and then enlarged. */
+const GLOW_SCALE = 6;
 const GLOW_CENTERS = [
   { x: '15%', y: '0%' },
   { x: '100%', y: '100%' },
 ];
 
+interface BackdropProps {
+  pages: Page[];
+  values: ViewerMotion;
+  window: ImageSize;
+}
+
 /** Covers the screen below with a dim gradient from the palettes of `pages`. */
-export function Backdrop({ pages, values }: { pages: Page[]; values: ViewerMotion }): ReactElement {
+export function Backdrop({ pages, values, window }: BackdropProps): ReactElement {
   const palette = usePalette();
   const { openProgress, dragY } = values;
   const fadeStyle = useAnimatedStyle(() => {
@@ -32,7 +41,13 @@ export function Backdrop({ pages, values }: { pages: Page[]; values: ViewerMotio
       style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }, fadeStyle]}
     >
       {pages.map(({ id, capture, image }) => (
-        <Glow key={id} colors={capture?.palette ?? []} slot={image.slot} values={values} />
+        <Glow
+          key={id}
+          colors={capture?.palette ?? []}
+          slot={image.slot}
+          values={values}
+          window={window}
+        />
       ))}
     </Animated.View>
   );
@@ -49,13 +64,12 @@ function rankColors(colors: PaletteColor[]): { hex: string; opacity: number }[] 
     .sort((first, second) => second.rank - first.rank);
 }
 
-interface GlowProps {
+interface GlowProps extends Omit<BackdropProps, 'pages'> {
   colors: PaletteColor[];
   slot: number;
-  values: ViewerMotion;
 }
 
-function Glow({ colors, slot, values: { pagePosition } }: GlowProps): ReactElement {
+function Glow({ colors, slot, values: { pagePosition }, window }: GlowProps): ReactElement {
   const id = useId();
   const glows = rankColors(colors).slice(0, GLOW_CENTERS.length);
   const fadeStyle = useAnimatedStyle(() => {
@@ -63,8 +77,11 @@ function Glow({ colors, slot, values: { pagePosition } }: GlowProps): ReactEleme
     return { opacity: Math.max(0, 1 - Math.abs(slot - pagePosition.get())) };
   });
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <Svg width="100%" height="100%">
+    <Animated.View style={[styles.glow, fadeStyle]}>
+      <Svg
+        width={Math.ceil(window.width / GLOW_SCALE)}
+        height={Math.ceil(window.height / GLOW_SCALE)}
+      >
         <Defs>
           {glows.map(({ hex, opacity }, index) => {
             const { x, y } = GLOW_CENTERS[index] ?? {};
@@ -83,3 +100,13 @@ function Glow({ colors, slot, values: { pagePosition } }: GlowProps): ReactEleme
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  glow: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    transformOrigin: 'top left',
+    transform: [{ scale: GLOW_SCALE }],
+  },
+});

@@ -52,7 +52,6 @@ export function ImagePart({
           alt=""
           source={uri}
           cachePolicy="memory"
-          priority={isCurrent ? 'high' : 'low'}
           // A bitmap of the view's size is small and free of aliasing, but blurs when enlarged.
           allowDownscaling={!isZoomed}
           onDisplay={() => setIsDisplayed(true)}

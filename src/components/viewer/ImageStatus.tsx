@@ -6,9 +6,9 @@ import { useAssetUri } from '@/components/images/useAssetUri';
 import { useHasLasted } from '@/components/status/useHasLasted';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useIsOffline } from '@/stores/connectivityStore';
-import { useReadOnlyReason } from '@/stores/sessionStore';
 import { createStylesHook, radius, spacing, usePalette } from '@/theme';
+
+import { useLoadFailureCause } from './useLoadFailureCause';
 
 /** An image that arrives sooner needs no explanation. */
 const LOADING_NOTICE_DELAY_MS = 900;
@@ -19,13 +19,10 @@ export function ImageStatus({ imageRef }: { imageRef: string }): ReactElement | 
   const styles = useStyles();
   const palette = usePalette();
   const { state } = useAssetUri(imageRef);
-  const isOffline = useIsOffline();
-  const isSignedOut = useReadOnlyReason() === 'signedOut';
+  const cause = useLoadFailureCause();
   const isSlow = useHasLasted(state === 'loading', LOADING_NOTICE_DELAY_MS);
   if (state !== 'unavailable' && !isSlow) return null;
 
-  const connectionCause = isOffline ? 'offline' : 'failed';
-  const cause = isSignedOut ? 'signedOut' : connectionCause;
   return (
     <View role="status" aria-live="polite" pointerEvents="none" style={styles.pill}>
       {isSlow ? (

@@ -60,9 +60,8 @@ function ImageParts({
     blurhash: capture?.blurhash ?? null,
     height: getThumbCropHeight(image) * scale,
   };
-  const spread = isCurrent ? 1 : 0;
   return parts
-    .slice(Math.max(0, centerIndex - spread), centerIndex + spread + 1)
+    .slice(Math.max(0, centerIndex - 1), centerIndex + 2)
     .map((part) => (
       <ImagePart
         key={part.ref}

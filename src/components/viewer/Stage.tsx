@@ -6,7 +6,8 @@ import { GestureDetector, type ComposedGesture } from 'react-native-gesture-hand
 import type { LineBox } from '@/search/textMatch';
 
 import { getCaptureTitle } from './captureTitle';
-import type { Rect } from './geometry';
+import { isTallImage, type Rect } from './geometry';
+import { ScrollIndicator } from './ScrollIndicator';
 import type { Pager } from './usePager';
 import type { ViewerMotion } from './viewerMotion';
 import { ViewerPage } from './ViewerPage';
@@ -47,6 +48,9 @@ export function Stage({ pager, gesture, onStep, ...pageProps }: StageProps): Rea
         {pages.map((page) => (
           <ViewerPage key={page.id} page={page} isCurrent={page === current} {...pageProps} />
         ))}
+        {isTallImage(current.image) && (
+          <ScrollIndicator values={pageProps.values} image={current.image} />
+        )}
       </View>
     </GestureDetector>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import type { CaptureQuery } from '@/library/collections';
 import { openSearch } from '@/navigation/routes';
 import { useBackButton } from '@/navigation/useBackButton';
 import { useWindowLayout } from '@/navigation/useWindowLayout';
+import { useOverlayStore } from '@/stores/overlayStore';
 
 import { Backdrop } from './Backdrop';
 import { BrowseChrome } from './BrowseChrome';
@@ -43,7 +45,9 @@ export function Viewer({ pager, query }: ViewerProps): ReactElement {
   const { current, slots, index, totalCount } = pager;
   const { capture, image, lineBoxes } = current;
   const [chosenMode, setMode] = useState<ViewerMode>(query ? 'controls' : 'eyedropper');
-  const mode = capture ? chosenMode : 'controls';
+  const isModeAvailable =
+    chosenMode === 'eyedropper' ? Boolean(capture?.assetRef) : capture !== null;
+  const mode = isModeAvailable ? chosenMode : 'controls';
   const isDetailsOpen = mode === 'details';
   const isSampling = mode === 'eyedropper';
   const isChromeVisible = mode !== 'nothing';
@@ -69,7 +73,10 @@ export function Viewer({ pager, query }: ViewerProps): ReactElement {
     if (isDetailsOpen || (isSampling && query)) showControls();
     else close();
   }
-  useBackButton(true, leaveMode);
+  // Android asks the newest listener first, which must not be this one under a sheet or a screen.
+  const isFocused = useIsFocused();
+  const isUnderSheet = useOverlayStore((state) => state.openCount > 0);
+  useBackButton(isFocused && !isUnderSheet, leaveMode);
 
   function handleTap(): void {
     if (mode === 'controls') setMode('nothing');
@@ -117,11 +124,11 @@ export function Viewer({ pager, query }: ViewerProps): ReactElement {
       aria-modal
       aria-label={t('viewer.name')}
       onAccessibilityEscape={leaveMode}
-      pointerEvents={isClosing ? 'none' : 'auto'}
+      pointerEvents={isClosing ? 'box-only' : 'auto'}
       style={styles.viewer}
     >
-      {!isClosing && <StatusBar style="light" hidden={!isChromeVisible} animated />}
-      <Backdrop pages={pager.pages} values={values} />
+      {isFocused && !isClosing && <StatusBar style="light" hidden={!isChromeVisible} animated />}
+      <Backdrop pages={pager.pages} values={values} window={layout.window} />
       <Stage
         pager={pager}
         values={values}
@@ -130,7 +137,7 @@ export function Viewer({ pager, query }: ViewerProps): ReactElement {
         activeBox={lineBoxes.length > 1 ? lineBoxes[controls.matchIndex] : undefined}
         onStep={controls.stepPage}
       />
-      {!capture && (
+      {!isSampling && !(capture && query) && (
         <ChromeFrame {...frame} topBar={<TopBar title="" {...topBar} />}>
           {arrows}
         </ChromeFrame>

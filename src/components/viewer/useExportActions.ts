@@ -6,7 +6,6 @@ import { useCopyText } from '@/components/details/useCopyText';
 import { playHaptic } from '@/components/ui/haptics';
 import { detectImageFormat, FORMAT_HEADER_BYTES } from '@/images/format';
 import { getPreviewRef } from '@/images/renditions';
-import { useIsOffline } from '@/stores/connectivityStore';
 import { useServices } from '@/stores/ServicesContext';
 import { useOpenLibrary } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
@@ -14,6 +13,7 @@ import { showToast } from '@/stores/toastStore';
 import type { ViewerAction } from './ActionBar';
 import { createFileName } from './fileName';
 import { isTallImage } from './geometry';
+import { useLoadFailureCause } from './useLoadFailureCause';
 
 function getAssetRef({ id, assetRef }: Capture): string {
   if (assetRef === null) throw new Error(`Capture ${id} has no assetRef`);
@@ -30,12 +30,12 @@ export function useExportActions(capture: Capture): ViewerAction[] {
   const { images } = useOpenLibrary();
   const { clipboard, files, sharing } = useServices();
   const copyText = useCopyText();
-  const isOffline = useIsOffline();
+  const failureCause = useLoadFailureCause();
 
   function explainFailure(): void {
     playHaptic('refusal');
     showToast({
-      message: t(isOffline ? 'viewer.exportOffline' : 'viewer.exportFailed'),
+      message: t(`viewer.exportErrors.${failureCause}`),
       tone: 'error',
     });
   }

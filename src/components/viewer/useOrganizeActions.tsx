@@ -59,10 +59,14 @@ export function useOrganizeActions(
   ];
 
   const menuItems: MenuItem[] = [
-    { label: t('viewer.addToBoard'), icon: 'add', onPress: guardEdit(addPicker.open) },
+    {
+      label: t('viewer.addToBoard'),
+      icon: 'duplicate-outline',
+      onPress: guardEdit(addPicker.open),
+    },
     ...boards.map(({ id, name }): MenuItem => ({
       label: t('viewer.removeFromBoard', { name }),
-      icon: 'remove',
+      icon: 'remove-circle-outline',
       onPress: () => void runEdit(commands.removeFromBoard(ids, id), t('viewer.removed', { name })),
     })),
     {

@@ -36,6 +36,7 @@ import {
 const { sheet: RETURN_TIMING } = motion;
 /** In dp. A touch that moves less is a tap. */
 const TAP_SLOP = 10;
+const DOUBLE_TAP_SLOP = 40;
 const DOUBLE_TAP_DELAY_MS = 240;
 /** A pinch can shrink the image to this share of its fitted size. It returns on release. */
 const MIN_PINCH_SCALE = 0.6;
@@ -174,6 +175,7 @@ export function useStageGestures({
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)
+    .maxDistance(DOUBLE_TAP_SLOP)
     .onEnd(({ x, y }, isRecognized) => {
       'worklet';
       if (!isRecognized) return;

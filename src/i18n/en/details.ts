@@ -5,6 +5,7 @@ export const details = {
   editTitle: 'Edit title',
   savedAt: 'Saved {{date}}',
   colors: 'Colors',
+  colorsHint: 'Tap a color to search, or hold to copy it.',
   searchColor: 'Search for {{name}}, {{hex}}',
   copyHex: 'Copy hex value',
   hexCopied: '{{hex}} copied',

@@ -21,8 +21,11 @@ export const viewer = {
   deleted: 'Capture deleted',
   imageCopied: 'Image copied',
   linkCopied: 'Link copied',
-  exportOffline: 'The full image isn’t on this device yet. Try again when you’re online.',
-  exportFailed: 'The full image couldn’t be loaded. Try again in a moment.',
+  exportErrors: {
+    signedOut: 'The full image isn’t on this device. Sign in to load it.',
+    offline: 'The full image isn’t on this device yet. Try again when you’re online.',
+    failed: 'The full image couldn’t be loaded. Try again in a moment.',
+  },
   openErrors: {
     notWebUrl: 'Only web links can be opened.',
     failed: 'No app on this device could open the link.',
@@ -35,7 +38,7 @@ export const viewer = {
   },
   gone: {
     title: 'This capture was deleted',
-    message: 'You can restore it from Recently deleted for 30 days.',
+    message: 'It stays in Recently deleted for 30 days.',
   },
   matchPosition: 'Match {{position, number}} of {{matchCount, number}}',
   previousMatch: 'Previous match',

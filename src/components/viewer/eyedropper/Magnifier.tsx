@@ -105,7 +105,8 @@ const styles = StyleSheet.create({
     left: -MARKER_SIZE / 2,
     width: MARKER_SIZE,
     height: MARKER_SIZE,
-    borderWidth: 2,
+    borderWidth: 3,
+    boxShadow: `0 0 0 1.5px ${viewerColors.magnifierOuterLine}, inset 0 0 0 1.5px ${viewerColors.magnifierOuterLine}`,
     borderRadius: radius.pill,
   },
   lens: {
