@@ -1,10 +1,10 @@
 import type { CanvasItem, Capture } from '@/api/records';
+import type { Frame } from '@/canvas/geometry';
 import type { ImageSize } from '@/images/pixels';
 import { getThumbCropHeight } from '@/images/renditions';
 
 import { deriveCanvasItemId } from './derivedIds';
 
-export type Frame = Pick<CanvasItem, 'x' | 'y' | 'w' | 'h'>;
 export type PlacedItem = Omit<CanvasItem, 'modifiedAt' | 'deleted'>;
 
 /** In board units. */

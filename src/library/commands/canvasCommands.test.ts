@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import type { Frame } from '@/canvas/geometry';
 import { readRecords } from '@/records/store';
 
 import { openTestLibrary, type TestLibrary } from '../../../dev/fixtures/library';
 import { buildBoard, buildCanvasItem, buildCapture } from '../../../dev/fixtures/records';
-import type { Frame } from '@/canvas/geometry';
 import { createFrameAllocator } from '../canvasPlacement';
 import { deriveCanvasItemId } from '../derivedIds';
 import { loadRecords } from '../loadRecords';
