@@ -127,3 +127,25 @@ test('a failed read is reported', async () => {
 
   expect(pager.store.getState().hasFailed).toBe(true);
 });
+
+test('a slow earlier query never replaces the results of a later one', async () => {
+  const { database } = await openTestLibrary({
+    capture: [buildCapture('cat', { title: 'Cat' }), buildCapture('car', { title: 'Car' })],
+  });
+  const slowReads: (() => void)[] = [];
+  const pager = createPager({
+    ...database,
+    async read(callback) {
+      if (slowReads.length === 0) await new Promise<void>((resolve) => slowReads.push(resolve));
+      return database.read(callback);
+    },
+  });
+
+  const earlier = pager.show(createCaptureQuery({ text: 'ca' }), 0);
+  const later = pager.show(createCaptureQuery({ text: 'cat' }), 0);
+  await new Promise(setImmediate);
+  slowReads[0]!();
+  await Promise.all([earlier, later]);
+
+  expect(pager.store.getState().window).toMatchObject({ query: { text: 'cat' }, resultCount: 1 });
+});
