@@ -39,14 +39,14 @@ export const searchColorsSchema = z
   .max(MAX_SEARCH_COLOR_COUNT, 'tooLong' satisfies InputErrorCode);
 /** An empty title is valid, and removes the title. */
 export const titleSchema = limitLength(z.string().trim(), MAX_TITLE_LENGTH);
-export const canvasTextSchema = limitLength(z.string(), MAX_CANVAS_TEXT_LENGTH);
+
 export const canvasItemSchema = z.object({
   x: z.number(),
   y: z.number(),
   w: z.number().nonnegative(),
   h: z.number().nonnegative(),
   z: z.int(),
-  text: canvasTextSchema,
+  text: limitLength(z.string(), MAX_CANVAS_TEXT_LENGTH),
 });
 
 /** Shortens a title that the user did not type, such as a file name, to the allowed length. */

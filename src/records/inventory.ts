@@ -1,16 +1,7 @@
-import type { EntityName } from '@/api/records';
 import type { SqlReader } from '@/db/database';
 
 const FROM_DELETED_CAPTURES = `
   FROM records INDEXED BY deleted_captures WHERE entity = 'capture' AND sort_key IS NULL`;
-
-/** Returns the id of every stored record of `entity`, deleted ones included. */
-export async function listRecordIds(reader: SqlReader, entity: EntityName): Promise<string[]> {
-  const rows = await reader.query<{ id: string }>('SELECT id FROM records WHERE entity = ?', [
-    entity,
-  ]);
-  return rows.map((row) => row.id);
-}
 
 export function listDeletedCaptures(
   reader: SqlReader,
