@@ -18,4 +18,34 @@ describeScreens(() => {
     await getButton(app, 'Options for Mobile UI').click();
     await takeScreenshot('board-menu');
   });
+
+  test('200 boards with long and Japanese names', async ({
+    app,
+    seededAccount,
+    takeScreenshot,
+  }) => {
+    const names = [
+      'Identity research for the regional museum of maritime history, second round'.padEnd(80, '!'),
+      '東京の看板と書体の記録',
+    ];
+    await seededAccount.pushEdits(
+      Array.from({ length: 197 }, (_, index) => ({
+        entity: 'board',
+        entityId: `board-${index}`,
+        op: 'create',
+        payload: {
+          name: names[index] ?? `Project ${index}`,
+          type: 'grid',
+          syncEnabled: true,
+          sortIndex: index < names.length ? -1 : index + 3,
+        },
+      })),
+    );
+    await expect(getButton(app, 'Show all boards')).toBeVisible();
+    await takeScreenshot('home-many-boards');
+
+    await getButton(app, 'Show all boards').click();
+    await expect(app.getByText('200 boards')).toBeVisible();
+    await takeScreenshot('boards-many');
+  });
 });

@@ -52,3 +52,12 @@ export async function openTab(page: Page, name: 'Library' | 'Search' | 'Settings
   const sidebarButton = getButton(page.getByRole('navigation'), name);
   await page.getByRole('tab', { name }).or(sidebarButton).click();
 }
+
+/** Creates a board from the home, and returns there. */
+export async function createBoard(page: Page, name: string): Promise<void> {
+  await getButton(page, 'New board').click();
+  await page.getByLabel('Board name').fill(name);
+  await getButton(page, 'Create board').click();
+  await expect(page.getByText('This board is empty')).toBeVisible();
+  await page.goBack();
+}

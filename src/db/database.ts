@@ -6,7 +6,7 @@ import type { DatabaseService, SqlConnection, Unsubscribe } from '@/services/typ
 import { applyMigrations } from './migrations';
 
 /** A kind of stored data that a transaction can report as changed. */
-export type Topic = EntityName | 'edits' | 'queue' | 'syncState' | 'images' | 'recentSearches';
+export type Topic = EntityName | 'edits' | 'queue' | 'syncState' | 'recentSearches';
 
 export type SqlReader = Pick<SqlConnection, 'query'>;
 

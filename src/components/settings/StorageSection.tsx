@@ -11,18 +11,15 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDisclosure } from '@/components/ui/useDisclosure';
 import type { ImageCache } from '@/images/cache/imageCache';
-import { useLibraryQuery } from '@/stores/libraryQuery';
 import { CACHE_BYTE_LIMITS, setPreferences, usePreferencesStore } from '@/stores/preferencesStore';
 import { showToast } from '@/stores/toastStore';
+
+import { useCacheUsage } from './useCacheUsage';
 
 export function StorageSection({ imageCache }: { imageCache: ImageCache }): ReactElement {
   const { t } = useTranslation();
   const { cacheByteLimit, keepsFavoritesOffline } = usePreferencesStore();
-  const usage = useLibraryQuery({
-    key: ['cacheUsage'],
-    read: () => imageCache.getUsage(),
-    topics: ['images'],
-  }).data;
+  const usage = useCacheUsage(imageCache);
   const limitMenu = useDisclosure();
   const clearConfirmation = useDisclosure();
 
