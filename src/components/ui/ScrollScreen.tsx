@@ -33,7 +33,7 @@ export function ScrollScreen({
   useScrollToTop(scrollRef);
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.fill}>
       <HeaderBar
         title={title}
         scrollOffset={scrollOffset}
@@ -42,28 +42,29 @@ export function ScrollScreen({
       >
         {headerActions}
       </HeaderBar>
-      <Animated.ScrollView
-        ref={scrollRef}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        style={!onBack && styles.underHeader}
-        contentContainerStyle={[
-          styles.scrollContent,
-          { paddingBottom: insets.bottom + spacing.xxl, paddingRight: insets.right },
-        ]}
-      >
-        <View style={styles.content}>
-          <LargeTitle title={title} subtitle={subtitle} />
-          {children}
-        </View>
-      </Animated.ScrollView>
+      <View style={[styles.fill, !onBack && styles.underHeader]}>
+        <Animated.ScrollView
+          ref={scrollRef}
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingBottom: insets.bottom + spacing.xxl, paddingRight: insets.right },
+          ]}
+        >
+          <View style={styles.content}>
+            <LargeTitle title={title} subtitle={subtitle} />
+            {children}
+          </View>
+        </Animated.ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
   // Without a back button, the large title shares its line with the bar's controls.
   underHeader: { marginTop: spacing.sm - HEADER_BAR_HEIGHT },
   scrollContent: { flexGrow: 1, alignItems: 'center' },
