@@ -8,6 +8,7 @@ import { createImporter, type Importer } from '@/import/importer';
 import { createLibraryCommands, type LibraryCommands } from '@/library/commands/libraryCommands';
 import type { ReadOnlyReason } from '@/library/commands/runner';
 import { loadRecords, type RecordsByEntity } from '@/library/loadRecords';
+import { listPendingAssetRefs } from '@/records/edits';
 import type { Services } from '@/services/types';
 import { createSyncEngine, type SyncEngine } from '@/sync/engine';
 
@@ -72,6 +73,7 @@ export async function openAccountLibrary(
     api,
     directory,
     settings: cacheSettings,
+    listPendingAssetRefs,
   });
   const syncEngine = await createSyncEngine({ database, api, assets: imageCache, createId, now });
   const commands = createLibraryCommands({ database, createId, now, getReadOnlyReason });

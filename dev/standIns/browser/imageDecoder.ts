@@ -26,7 +26,8 @@ function drawRegion(
   bitmap: ImageBitmap,
   { top, height, outputSize }: ImageRegion,
 ): OffscreenCanvasRenderingContext2D {
-  const context = new OffscreenCanvas(outputSize.width, outputSize.height).getContext('2d')!;
+  const canvas = new OffscreenCanvas(outputSize.width, outputSize.height);
+  const context = canvas.getContext('2d', { willReadFrequently: true })!;
   context.imageSmoothingQuality = 'high';
   context.drawImage(
     bitmap,

@@ -1,4 +1,5 @@
 // Runs as a module worker beside a copy of sqlite-wasm; see `copySqliteFiles`.
+// eslint-disable-next-line import/no-unresolved
 import initializeSqlite from './sqlite3.mjs';
 
 const LOCK_TIMEOUT_MS = 5000;

@@ -1,5 +1,4 @@
 import type { SqlReader } from '@/db/database';
-import { listPendingAssetRefs } from '@/records/edits';
 
 import type { ImageSize } from '../pixels';
 import type { CacheUsage } from './types';
@@ -9,7 +8,7 @@ export interface CacheRow {
   byteSize: number;
 }
 
-/** Which assets must stay on the device besides those that a queued or failed change names. */
+/** The assets that must stay on the device. */
 export interface Pins {
   assetRefs: readonly string[];
   includesFavorites: boolean;
@@ -25,9 +24,8 @@ export function getAssetRef(ref: string): string {
   return ref.replace(/\..*/, '');
 }
 
-async function getPinParameters(reader: SqlReader, pins: Pins): Promise<[string, number]> {
-  const assetRefs = [...pins.assetRefs, ...(await listPendingAssetRefs(reader))];
-  return [JSON.stringify(assetRefs), Number(pins.includesFavorites)];
+function getPinParameters(pins: Pins): [string, number] {
+  return [JSON.stringify(pins.assetRefs), Number(pins.includesFavorites)];
 }
 
 export async function readIndex(reader: SqlReader): Promise<{ refs: string[]; byteCount: number }> {
@@ -89,7 +87,7 @@ export function deleteAssetRows(writer: SqlReader, assetRefs: string[]): Promise
  * images go before thumbnails, which keep the library browsable offline, and rows used after
  * `recentSince` go last, because they may be on screen.
  */
-export async function evictRows(
+export function evictRows(
   writer: SqlReader,
   { byteCount, recentSince, pins }: { byteCount: number; recentSince: number; pins: Pins },
 ): Promise<CacheRow[]> {
@@ -101,7 +99,7 @@ export async function evictRows(
          WINDOW eviction_order AS (ORDER BY last_used_at > ?3, ${IS_THUMB}, last_used_at, ref)
        ) WHERE preceding_byte_count < ?4
      ) RETURNING ref, byte_size AS byteSize`,
-    [...(await getPinParameters(writer, pins)), recentSince, byteCount],
+    [...getPinParameters(pins), recentSince, byteCount],
   );
 }
 
@@ -114,7 +112,7 @@ export async function readUsage(
        total(byte_size) FILTER (WHERE is_pinned) AS pinnedByteCount,
        total(byte_size) FILTER (WHERE is_pinned OR ${IS_THUMB}) AS offlineByteCount
      FROM (SELECT ref, byte_size, ${IS_PINNED} AS is_pinned FROM cached_images)`,
-    await getPinParameters(reader, pins),
+    getPinParameters(pins),
   );
   return usage!;
 }

@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 
-import type { Database, Transaction } from '@/db/database';
+import type { Database, SqlReader, Transaction } from '@/db/database';
 import type { FileService } from '@/services/types';
 
 import type { ImageSize } from '../pixels';
@@ -19,6 +19,7 @@ export interface DiskStoreOptions {
   files: FileService;
   directory: string;
   getSettings: () => CacheSettings;
+  listPendingAssetRefs: (reader: SqlReader) => Promise<string[]>;
   now: () => number;
   onChange: () => void;
 }
@@ -60,10 +61,13 @@ export async function openDiskStore(options: DiskStoreOptions): Promise<DiskStor
   let partialFileCount = 0;
 
   const getPath = (ref: string): string => `${directory}/files/${ref}`;
-  const getPins = (): table.Pins => ({
-    assetRefs: pinnedAssetRefs,
-    includesFavorites: getSettings().keepsFavoritesOffline,
-  });
+
+  async function readPins(reader: SqlReader): Promise<table.Pins> {
+    return {
+      assetRefs: [...(await options.listPendingAssetRefs(reader)), ...pinnedAssetRefs],
+      includesFavorites: getSettings().keepsFavoritesOffline,
+    };
+  }
 
   function transact<Result>(write: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     return database.transact(async (transaction) => {
@@ -87,11 +91,11 @@ export async function openDiskStore(options: DiskStoreOptions): Promise<DiskStor
   }
 
   function shrinkTo(targetByteCount: number): Promise<void> {
-    return removeFiles((transaction) =>
+    return removeFiles(async (transaction) =>
       table.evictRows(transaction, {
         byteCount: byteCount - targetByteCount,
         recentSince: now() - RECENT_USE_MS,
-        pins: getPins(),
+        pins: await readPins(transaction),
       }),
     );
   }
@@ -165,7 +169,8 @@ export async function openDiskStore(options: DiskStoreOptions): Promise<DiskStor
 
     enforceLimit: () => writeQueue.add(enforceLimit),
     clear: () => writeQueue.add(() => shrinkTo(0)),
-    getUsage: () => database.read((reader) => table.readUsage(reader, getPins())),
+    getUsage: () =>
+      database.read(async (reader) => table.readUsage(reader, await readPins(reader))),
     flush: () => writeQueue.add(() => transact(async () => {}), { throwOnTimeout: true }),
   };
 }

@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 
 import type { ApiClient } from '@/api/client';
 import { ApiError } from '@/api/errors';
-import type { Database } from '@/db/database';
+import type { Database, SqlReader } from '@/db/database';
 import type { Services } from '@/services/types';
 
 import type { ImageSize } from '../pixels';
@@ -25,6 +25,8 @@ export interface ImageCacheOptions {
   /** The cache owns this directory. Each account has its own. */
   directory: string;
   settings: CacheSettings;
+  /** Returns the assets that queued and failed changes name. They are never evicted. */
+  listPendingAssetRefs: (reader: SqlReader) => Promise<string[]>;
   now?: () => number;
   timeoutMs?: number;
 }
@@ -66,6 +68,7 @@ export async function openImageCache(options: ImageCacheOptions): Promise<ImageC
     directory,
     now,
     getSettings: () => settings,
+    listPendingAssetRefs: options.listPendingAssetRefs,
     onChange: notifyListeners,
   });
 
