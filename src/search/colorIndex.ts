@@ -7,7 +7,7 @@ import type { PaletteLogEntry } from './paletteLog';
 const MAX_DELTA_E = 30;
 const INITIAL_CELL_CAPACITY = 16;
 /** About 15 ms of work without a JIT. Input and rendering get a turn after each such batch. */
-const COLORS_PER_TASK = 80_000;
+const COLORS_PER_TASK = 40_000;
 
 /** The palette colors inside one cube of CIELAB space, one array for each field. */
 interface Cell {
