@@ -26,9 +26,9 @@ const BOARDS: { name: BoardName; type: Board['type'] }[] = [
 
 const SAVED_SEARCHES: Pick<SavedSearch, 'name' | 'query' | 'colors'>[] = [
   { name: 'Onboarding', query: 'onboarding', colors: [] },
-  { name: 'Golden tones', query: '', colors: ['#f58a2e', '#f7c028'] },
+  { name: 'Golden tones', query: '', colors: ['#e2762d', '#f2b81f'] },
   { name: 'Charts', query: 'charts', colors: [] },
-  { name: 'Red posters', query: 'poster', colors: ['#ee4423'] },
+  { name: 'Red posters', query: 'poster', colors: ['#cb3427'] },
 ];
 
 export function buildLibrary(captures: Capture[], tagNames: string[]): SampleLibrary {
