@@ -23,8 +23,8 @@ test('one tap on the home lists exactly the captures of a site', async ({ app, s
   await seededAccount.pushEdits([
     createCaptureEdit('mention', { title: 'About are.na', siteDomain: 'blog.are.na' }),
   ]);
-  await expect(getHomeEntry(app, 'blog.are.na')).toBeVisible();
   const captures = await seededAccount.listRecords('capture');
+  await expect(getHomeEntry(app, 'All')).toHaveAccessibleName(`All ${captures.length}`);
   const siteCaptures = captures.filter(({ siteDomain }) => siteDomain === 'are.na');
 
   await getHomeEntry(app, 'are.na').click();
@@ -51,9 +51,9 @@ test('a saved search reaches the desktop with its text, color and scope', async 
   await getSearchInput(app).fill('film');
   await getSwatch(app, 'Orange').click();
   await getButton(app, 'Save search').click();
-  await expect(app.getByLabel('Name')).toHaveValue('Film, Orange in Links');
+  await expect(app.getByLabel('Name', { exact: true })).toHaveValue('Film, Orange in Links');
 
-  await app.getByLabel('Name').fill('Warm films');
+  await app.getByLabel('Name', { exact: true }).fill('Warm films');
   await getButton(app, 'Save').click();
 
   await expect
@@ -83,7 +83,7 @@ test('a saved search can be renamed, and Undo brings it back after a delete', as
   await getButton(app, 'Edit saved searches').click();
   await getButton(app, 'Options for Charts').click();
   await getButton(app, 'Rename search').click();
-  await app.getByLabel('Name').fill('Graphs');
+  await app.getByLabel('Name', { exact: true }).fill('Graphs');
   await getButton(app, 'Save').click();
   await getButton(app, 'Options for Graphs').click();
   await getButton(app, /^Delete search/).click();

@@ -1,6 +1,28 @@
+import type { Page } from '@playwright/test';
+
 import { getButton, getTiles, getToast, openTab } from '../support/actions';
 import { describeScreens, expect, test } from '../support/screens';
 import { getResultCount, getSearchInput, getSwatch, searchFor } from '../support/search';
+
+/** A blurhash is decoded to fewer pixels than this. */
+const MIN_THUMBNAIL_WIDTH = 100;
+
+/** Waits until the results on screen show their thumbnails instead of their blur. */
+async function waitForThumbnails(page: Page): Promise<void> {
+  await expect(getTiles(page).first()).toBeVisible();
+  const countBlurredTiles = () =>
+    getTiles(page).evaluateAll(
+      (tiles, minWidth) =>
+        tiles.filter((tile) => {
+          const images = [...tile.querySelectorAll('img')];
+          const isOnScreen = tile.getBoundingClientRect().top < innerHeight;
+          const isBlurred = images.every(({ naturalWidth }) => naturalWidth < minWidth);
+          return isOnScreen && images.length > 0 && isBlurred;
+        }).length,
+      MIN_THUMBNAIL_WIDTH,
+    );
+  await expect.poll(countBlurredTiles).toBe(0);
+}
 
 describeScreens(() => {
   test('text search', async ({ app, takeScreenshot }) => {
@@ -9,11 +31,13 @@ describeScreens(() => {
 
     await getSearchInput(app).fill('mo');
     await expect(getButton(app, 'Tag: mountains')).toBeVisible();
+    await waitForThumbnails(app);
     await takeScreenshot('search-suggestions');
 
-    await getSearchInput(app).fill('walk');
+    await getSearchInput(app).fill('itinerary');
     await expect(getResultCount(app)).toHaveText(/^\d captures?$/);
     await getSearchInput(app).press('Enter');
+    await waitForThumbnails(app);
     await takeScreenshot('search-results');
 
     await getSearchInput(app).fill('jazz cardamom');
@@ -25,14 +49,14 @@ describeScreens(() => {
     await takeScreenshot('search-start');
 
     await getButton(app, 'are.na').click();
-    await expect(getTiles(app).first()).toBeVisible();
+    await waitForThumbnails(app);
     await takeScreenshot('search-scope');
   });
 
   test('color search', async ({ app, takeScreenshot }) => {
     await openTab(app, 'Search');
     await getButton(app, 'Pick a color from a capture').click();
-    await expect(getTiles(app).first()).toBeVisible();
+    await waitForThumbnails(app);
     await takeScreenshot('search-eyedropper');
 
     await getButton(app, 'Back').click();
@@ -40,7 +64,9 @@ describeScreens(() => {
     await takeScreenshot('search-color-picker');
 
     await getButton(app, 'Search this color').click();
-    for (const name of ['Red', 'Yellow', 'Orange']) await getSwatch(app, name).click();
+    for (const name of ['Red', 'Yellow']) await getSwatch(app, name).click();
+    await waitForThumbnails(app);
+    await getSwatch(app, 'Orange').click();
     await expect(getToast(app)).toBeVisible();
     await takeScreenshot('search-colors');
 
@@ -60,7 +86,7 @@ describeScreens(() => {
     await takeScreenshot('saved-search-menu');
 
     await getButton(app, /^Change search/).click();
-    await expect(getTiles(app).first()).toBeVisible();
+    await waitForThumbnails(app);
     await takeScreenshot('saved-search');
   });
 });

@@ -24,7 +24,7 @@ export const search = {
   },
   noResults: {
     title: 'No captures found',
-    broaden: 'A broader search does find some.',
+    broaden: 'Try a broader search.',
     respell: 'Check the spelling, or type just the start of a word.',
     recolor: 'Nothing here is close to that color. Try a neighboring one.',
     empty: 'There is nothing here yet.',
@@ -81,6 +81,7 @@ export const search = {
     save: 'Save search',
     saveAsNew: 'Save as a new search',
     name: 'Name',
+    summary: 'Searches for {{description}}',
     options: 'Options for {{name}}',
     update: 'Update “{{name}}”',
     updateDescription: 'Replace it with this search',

@@ -39,6 +39,7 @@ export function MatchImage({ tile, width, height }: TilePartProps): ReactElement
     useAssetUri(segments[0]?.ref ?? null).uri,
     useAssetUri(segments[1]?.ref ?? null).uri,
   ];
+  const hasThumbnail = useAssetUri(firstBox ? tile.thumbRef : null).state === 'ready';
   const hasSegments = segments.every((_, index) => segmentUris[index]);
 
   const frame = matchFrame && (hasSegments ? matchFrame : getTopFrame(tile, { width, height }));
@@ -68,7 +69,7 @@ export function MatchImage({ tile, width, height }: TilePartProps): ReactElement
             ]}
           />
         ))}
-      {frame && (
+      {frame && hasThumbnail && (
         <LineOutlines
           boxes={boxes
             .filter((box) => isStripVisible(box, frame, height))

@@ -43,6 +43,7 @@ export function ResultsBar({ query, resultCount }: ResultsBarProps): ReactElemen
         aria-live="polite"
         variant="label"
         color="textMuted"
+        style={styles.count}
       >
         {t('common.captureCount', { count: resultCount })}
       </Text>
@@ -91,6 +92,7 @@ const useStyles = createStylesHook((palette) => ({
     alignItems: 'center',
     paddingBottom: spacing.xs,
   },
+  count: { flexShrink: 0 },
   colors: {
     minWidth: layout.touchTarget,
     minHeight: layout.touchTarget,

@@ -44,7 +44,7 @@ export function SearchNameSheet({
         <View style={styles.summary}>
           <SearchTile colors={query.colors} icon="search" />
           <Text color="textMuted" numberOfLines={2} style={styles.description}>
-            {describeSearch(query)}
+            {t('search.saved.summary', { description: describeSearch(query) })}
           </Text>
         </View>
       </NameForm>
