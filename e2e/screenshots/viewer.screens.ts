@@ -1,14 +1,23 @@
+import type { Page } from '@playwright/test';
+
 import { getButton } from '../support/actions';
 import { describeScreens, expect, test } from '../support/screens';
-import { findCapture, openCapture } from '../support/viewer';
+import { findCapture, getImageBox, openCapture } from '../support/viewer';
+
+async function waitForFullImage(page: Page): Promise<void> {
+  await expect(page.getByTestId('viewer-image').getByTestId('loading-image')).toHaveCount(0);
+}
 
 describeScreens(() => {
   test('viewer and details', async ({ app, seededAccount, takeScreenshot }) => {
     await openCapture(app, await findCapture(seededAccount, 'Recipe detail'), 'cardamom');
+    await waitForFullImage(app);
     await takeScreenshot('viewer');
 
     await getButton(app, 'Eyedropper').click();
     await expect(app.getByTestId('sampled-color')).toBeVisible();
+    const { x, y, width, height } = await getImageBox(app);
+    await app.touchscreen.tap(x + width * 0.62, y + height * 0.262);
     await takeScreenshot('viewer-eyedropper');
 
     await getButton(app, 'Cancel').click();
@@ -24,8 +33,7 @@ describeScreens(() => {
 
   test('viewer states', async ({ app, seededAccount, context, takeScreenshot }) => {
     await openCapture(app, await findCapture(seededAccount, 'Walking tours, full page'), 'walk');
-    await expect(app.getByTestId('viewer-image').locator('img')).toHaveCount(2);
-    await expect(app.getByText('Loading the full image')).toBeHidden();
+    await waitForFullImage(app);
     await takeScreenshot('viewer-tall');
 
     const link = await findCapture(seededAccount, 'Notes on optical sizing');

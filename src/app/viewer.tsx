@@ -1,14 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LibraryGate } from '@/components/shell/LibraryGate';
 import { ViewerScreen } from '@/components/viewer/ViewerScreen';
-import { parseQueryParams, type CaptureQueryParams } from '@/navigation/routes';
-
-type ViewerParams = CaptureQueryParams & { captureId?: string; mode?: string };
+import { parseQueryParams, useViewerRegistration } from '@/navigation/routes';
+import { useRouteParams } from '@/navigation/useRouteParams';
 
 export default function ViewerRoute(): ReactElement {
-  const { captureId = '', mode, ...queryParams } = useLocalSearchParams<ViewerParams>();
+  const { captureId = '', mode, ...queryParams } = useRouteParams();
+  useViewerRegistration();
   return (
     <LibraryGate>
       <ViewerScreen

@@ -69,8 +69,9 @@ export function BrowseChrome({
         {...frame}
         isBottomCovered={isBottomCovered}
         topBar={
-          <TopBar title={getCaptureTitle(capture)} {...topBar}>
+          <TopBar title={getCaptureTitle(capture)} isTitleLeading={hasActionsInTopBar} {...topBar}>
             {hasActionsInTopBar &&
+              !isDetailsOpen &&
               actions.map((action) => <ActionButton key={action.label} action={action} />)}
             {assetRef !== null && (
               <IconButton

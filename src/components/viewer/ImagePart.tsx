@@ -6,6 +6,9 @@ import { useAssetUri } from '@/components/images/useAssetUri';
 import { createStylesHook } from '@/theme';
 import { tileColors } from '@/theme/tileColors';
 
+/** In dp, about one device pixel. More would visibly cut a line of text that crosses the seam. */
+const SEAM_OVERLAP = 0.3;
+
 interface ImagePartProps {
   imageRef: string;
   /** In dp, like `height`. */
@@ -32,10 +35,13 @@ export function ImagePart({
   const [isDisplayed, setIsDisplayed] = useState(false);
   const { uri } = useAssetUri(imageRef, isCurrent ? 'visible' : 'nearby');
   const thumb = useAssetUri(isDisplayed ? null : (placeholder?.ref ?? null));
-  const overlap = overlapsNext ? StyleSheet.hairlineWidth : 0;
+  const overlap = overlapsNext ? SEAM_OVERLAP : 0;
 
   return (
-    <View style={[styles.part, { top, height: height + overlap }]}>
+    <View
+      testID={isDisplayed ? undefined : 'loading-image'}
+      style={[styles.part, { top, height: height + overlap }]}
+    >
       <View style={[styles.backing, !isDisplayed && styles.loading]} />
       {placeholder && !isDisplayed && (
         <Image

@@ -70,7 +70,13 @@ export function Eyedropper({ assetRef, frame, onCancel, onPick }: EyedropperProp
               style={styles.value}
             >
               <View style={[styles.swatch, { backgroundColor: hex }]} />
-              <Text testID="sampled-color" variant="mono" numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                testID="sampled-color"
+                variant="mono"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.hex}
+              >
                 {hex.toUpperCase()}
               </Text>
             </Touchable>
@@ -99,6 +105,7 @@ const useStyles = createStylesHook((palette) => ({
     paddingLeft: spacing.xs,
     borderRadius: radius.button,
   },
+  hex: { flexShrink: 1 },
   swatch: {
     width: 32,
     height: 32,
