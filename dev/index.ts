@@ -3,12 +3,16 @@ import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 import { createBrowserServices } from './standIns/browser';
+import { applyTouchActionDuringTouches } from './standIns/browser/touchScrolling';
 
 // The bottom sheet calls this method on blur, and react-native-web has only its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+// A page cannot theme the browser's dialogs, so react-native-web lacks this method.
+Object.assign(Appearance, { setColorScheme: () => undefined });
+applyTouchActionDuringTouches();
 
 async function startPreview(): Promise<void> {
   const [services] = await Promise.all([

@@ -6,6 +6,7 @@ import { DEVICES } from './support/devices';
 import { test as baseTest, expect } from './support/fixtures';
 import { addCaptures, getTile, listVisibleTiles, openGrid, scrollGrid } from './support/grid';
 import { dragFinger, getCenter } from './support/touch';
+import { closeViewer } from './support/viewer';
 
 const ARCHIVE_SIZE = 900;
 
@@ -97,9 +98,9 @@ test('the position survives the viewer and a tab switch', async ({ app }) => {
   const tiles = await listVisibleTiles(app);
 
   await getTile(app, tiles[4]!.title).click();
-  await getButton(app, 'Close viewer').click();
+  await closeViewer(app);
   await openTab(app, 'Settings');
-  await expect(getTiles(app)).toHaveCount(0);
+  await expect(app.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await openTab(app, 'Library');
 
   await expect.poll(() => listVisibleTiles(app)).toEqual(tiles);

@@ -1,22 +1,33 @@
 import { getButton, getHomeEntry, getTiles } from '../support/actions';
-import { listVisibleTiles, getTile, openGrid, scrollGrid } from '../support/grid';
+import {
+  listVisibleTiles,
+  getTile,
+  openGrid,
+  scrollGrid,
+  waitForThumbnails,
+} from '../support/grid';
 import { describeScreens, expect, test } from '../support/screens';
 import { dragFinger, getCenter } from '../support/touch';
 
 describeScreens(() => {
   test('grid', async ({ app, takeScreenshot }) => {
     await openGrid(app, 'All');
+    await waitForThumbnails(app);
     await takeScreenshot('grid');
 
     const handle = await getCenter(app.getByRole('slider'));
     const target = { x: handle.x - 12, y: handle.y + 120 };
     await dragFinger(app, { ...target, y: handle.y }, target, {
-      beforeRelease: () => takeScreenshot('grid-scrubber'),
+      async beforeRelease() {
+        await waitForThumbnails(app);
+        await takeScreenshot('grid-scrubber');
+      },
     });
   });
 
   test('selection while offline', async ({ app, takeScreenshot }) => {
     await openGrid(app, 'Mobile UI');
+    await waitForThumbnails(app);
     await app.context().setOffline(true);
     await getButton(app, 'Select').click();
     await getButton(app, 'Select all').click();
@@ -37,6 +48,7 @@ describeScreens(() => {
 
   test('links and an empty collection', async ({ app, seededAccount, takeScreenshot }) => {
     await openGrid(app, 'Links');
+    await waitForThumbnails(app);
     await takeScreenshot('grid-links');
 
     const links = (await seededAccount.listRecords('capture')).filter(

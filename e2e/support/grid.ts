@@ -20,6 +20,10 @@ export async function openGrid(page: Page, name: string): Promise<void> {
   await expect(getTiles(page).first()).toBeVisible();
 }
 
+export async function waitForThumbnails(page: Page): Promise<void> {
+  await expect(getGrid(page).getByTestId('image-loading')).toHaveCount(0, { timeout: 60_000 });
+}
+
 export function getGrid(page: Page): Locator {
   return page.getByTestId('capture-grid').filter({ visible: true });
 }

@@ -38,6 +38,8 @@ async function renderGrid() {
   return commands;
 }
 
+afterEach(() => queryClient.clear());
+
 test('favoriting one capture renders one tile', async () => {
   const commands = await renderGrid();
   TileContent.mockClear();

@@ -163,7 +163,7 @@ export function CaptureGrid({
       {arrivalCount > 0 && (
         <MoreAboveButton count={arrivalCount} onPress={() => scroller.scrollToIndex(0)} />
       )}
-      {window && <SelectionBar selection={selection} window={window} />}
+      {window && isSelectable && <SelectionBar selection={selection} window={window} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { useBoard } from '@/components/boards/useBoard';
 import { useBoardMenu } from '@/components/boards/useBoardMenu';
 import { SyncBadge } from '@/components/status/SyncBadge';
 import { Button } from '@/components/ui/Button';
@@ -20,17 +21,16 @@ import {
   type CaptureQuery,
   type Collection,
 } from '@/library/collections';
-import { getBoard } from '@/library/queries/boards';
 import { goBack } from '@/navigation/routes';
 import { useSidebar } from '@/navigation/useSidebar';
 import { useWindowLayout } from '@/navigation/useWindowLayout';
-import { useLibraryQuery } from '@/stores/libraryQuery';
 import { spacing } from '@/theme';
 
 import { BottomBar } from './BottomBar';
 import { CaptureGrid } from './CaptureGrid';
 import { CollectionActions } from './CollectionActions';
 import { CollectionEmptyState } from './CollectionEmptyState';
+import { HeaderSyncBadge } from './HeaderSyncBadge';
 import { createSelection } from './selection/selection';
 import { useSelectAll } from './selection/useSelectAll';
 import { SortButton } from './SortButton';
@@ -66,12 +66,7 @@ export function CollectionScreen({
 
   const boardId = getCollectionBoardId(collection);
   const boardMenu = useBoardMenu({ onDeleted: goBack });
-  const { data: board } = useLibraryQuery({
-    key: ['board', boardId],
-    read: (database) => getBoard(database, boardId ?? ''),
-    topics: ['board'],
-    isEnabled: boardId !== null,
-  });
+  const board = useBoard(boardId);
 
   const onBack = sidebar.isVisible || isRoot ? undefined : goBack;
   if (board === null) return <MissingBoard onBack={onBack} />;
@@ -120,9 +115,7 @@ export function CollectionScreen({
         </TabletHeader>
       ) : (
         <HeaderBar title={title} scrollOffset={scrollOffset} onBack={onBack}>
-          <View style={styles.badge}>
-            <SyncBadge />
-          </View>
+          <HeaderSyncBadge scrollOffset={scrollOffset} />
           <View style={styles.headerActions}>{headerActions}</View>
         </HeaderBar>
       )}
@@ -161,7 +154,6 @@ function MissingBoard({ onBack }: { onBack?: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  badge: { flexShrink: 1 },
   headerActions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   contextBar: { width: 'auto', gap: spacing.xs },
 });

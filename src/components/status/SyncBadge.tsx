@@ -16,24 +16,29 @@ export function openChanges(): void {
 }
 
 interface SyncBadgeProps {
+  /** Shows only the icon and the count. */
+  isCompact?: boolean;
   /** Lets an overlay close itself before it calls `navigate`. */
   onOpen?: (navigate: () => void) => void;
 }
 
 /** Shows how many changes have not reached the server, and opens their list. */
-export function SyncBadge({ onOpen }: SyncBadgeProps): ReactElement | null {
+export function SyncBadge({ isCompact = false, onOpen }: SyncBadgeProps): ReactElement | null {
   const { t } = useTranslation();
   const waitingCount = useSessionStore((state) => state.syncStatus?.waitingCount ?? 0);
   const failedCount = useSessionStore((state) => state.syncStatus?.failedCount ?? 0);
   const isOffline = useIsOffline();
   const isWaiting = useHasLasted(waitingCount > 0, APPEARANCE_DELAY_MS);
   const handlePress = onOpen ? () => onOpen(openChanges) : openChanges;
+  const waitingLabel = t('home.sync.waiting', { count: waitingCount });
+  const failedLabel = t('home.sync.failed', { count: failedCount });
 
   if (isWaiting) {
     return (
       <Chip
         icon={isOffline ? 'cloud-offline-outline' : 'cloud-upload-outline'}
-        label={t('home.sync.waiting', { count: waitingCount })}
+        label={isCompact ? t('common.number', { value: waitingCount }) : waitingLabel}
+        aria-label={waitingLabel}
         onPress={handlePress}
       />
     );
@@ -42,7 +47,8 @@ export function SyncBadge({ onOpen }: SyncBadgeProps): ReactElement | null {
   return (
     <Chip
       icon="alert-circle"
-      label={t('home.sync.failed', { count: failedCount })}
+      label={isCompact ? t('common.number', { value: failedCount }) : failedLabel}
+      aria-label={failedLabel}
       onPress={handlePress}
     />
   );

@@ -17,7 +17,7 @@ import { Text } from './Text';
 export const HEADER_BAR_HEIGHT = 52;
 
 /** The scroll offsets between which the large title hands over to the bar's title. */
-const COLLAPSE_RANGE = [16, 44];
+export const COLLAPSE_RANGE = [16, 44] as const;
 
 interface HeaderBarProps {
   title: string;

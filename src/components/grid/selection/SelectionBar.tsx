@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -36,6 +36,10 @@ export function SelectionBar({ selection, window }: SelectionBarProps): ReactEle
   const isReadOnly = useReadOnlyReason() !== null;
   const isFocused = useIsFocused();
   useBackButton(isActive && isFocused, selection.end);
+  // In Search, the keyboard would cover the bar.
+  useEffect(() => {
+    if (isActive) Keyboard.dismiss();
+  }, [isActive]);
 
   const { width, fontScale } = useWindowDimensions();
   const hasTagButton = width >= MIN_WIDTH_FOR_TAG_BUTTON && fontScale <= 1.15;

@@ -80,7 +80,7 @@ export const Tile = memo(function Tile({
       onLongPress={() => environment.isSelectable && !isSelected && selection.toggle(tile.id)}
       style={[styles.tile, { left: x, top: y, width }]}
     >
-      <View style={[styles.image, { height }]}>
+      <View aria-hidden style={[styles.image, { height }]}>
         <TileContent {...partProps} />
         <TileMarks tile={tile} height={height} isSelected={isSelected} />
       </View>

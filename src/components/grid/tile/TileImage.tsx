@@ -19,6 +19,7 @@ export function TileImage({ tile }: Pick<TilePartProps, 'tile'>): ReactElement {
   return (
     <>
       <Image
+        testID={`image-${state}`}
         alt=""
         source={uri}
         recyclingKey={tile.id}
@@ -30,7 +31,7 @@ export function TileImage({ tile }: Pick<TilePartProps, 'tile'>): ReactElement {
         style={[StyleSheet.absoluteFill, { backgroundColor }]}
       />
       {state === 'unavailable' && (
-        <View testID="image-unavailable" style={styles.unavailable}>
+        <View style={styles.unavailable}>
           <View style={styles.circle}>
             <Icon name="cloud-offline-outline" size={18} color="onImage" />
           </View>
@@ -42,5 +43,12 @@ export function TileImage({ tile }: Pick<TilePartProps, 'tile'>): ReactElement {
 
 const styles = StyleSheet.create({
   unavailable: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  circle: { padding: 9, borderRadius: radius.pill, backgroundColor: imageOverlayColors.background },
+  circle: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: imageOverlayColors.background,
+  },
 });

@@ -28,7 +28,7 @@ export function TileMarks({ tile, height, isSelected }: TileMarksProps): ReactEl
   const hasCover = tile.kind === 'link' && tile.thumbRef !== null;
   const hasPlayMark = isVideo && hasCover && height >= MIN_HEIGHT_FOR_PLAY_MARK;
   return (
-    <View aria-hidden style={[styles.frame, isSelected && styles.selectedFrame]}>
+    <View style={[styles.frame, isSelected && styles.selectedFrame]}>
       {hasPlayMark && <PlayMark size={32} />}
       <View style={styles.topRow}>
         {tile.isWaitingToUpload && <UploadMark assetRef={tile.assetRef} />}
@@ -60,7 +60,7 @@ function UploadMark({ assetRef }: { assetRef: string | null }): ReactElement {
   const styles = useStyles();
   const progress = useUploadProgress(assetRef);
   return (
-    <View testID="upload-mark" style={[styles.mark, progress !== null && styles.pill]}>
+    <View style={[styles.mark, progress !== null && styles.pill]}>
       <Icon name="cloud-upload-outline" size={13} color="onImage" />
       {progress !== null && (
         <View style={styles.track}>
