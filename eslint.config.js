@@ -27,10 +27,14 @@ const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
 const toSourcePaths = (names) => names.map((name) => `./src/${name}`);
 
-const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: toSourcePaths(layer),
-  from: toSourcePaths(LAYERS.slice(0, index + 1).flat()),
-}));
+const layerZones = LAYERS.slice(1).flatMap((layer, index) =>
+  toSourcePaths(LAYERS.slice(0, index + 1).flat()).map((from) => ({
+    target: toSourcePaths(layer),
+    from,
+    // The image decoder service shares this module, which imports nothing.
+    except: from === './src/images' ? ['./pixels.ts'] : [],
+  })),
+);
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'server', 'dev/public', 'dev/.data'] },
