@@ -84,7 +84,9 @@ export function createDecodedImages<Image extends Bitmap>({
     { ref, width }: Rendition,
     signal: AbortSignal,
   ): Promise<void> {
-    const uri = await source.load(ref, { signal });
+    // Items that show nothing yet download first.
+    const priority = heldImages.has(assetRef) ? 'nearby' : 'visible';
+    const uri = await source.load(ref, { priority, signal });
     const image = await decodeQueue.add(async () =>
       signal.aborted ? null : decodeImage(uri, width),
     );

@@ -37,20 +37,32 @@ export function findSnapOffset(
   return bestOffset;
 }
 
-/** Returns a guide for each line that `frame` shares with neighbors, long enough to span them. */
+function findGuide(
+  frame: Frame,
+  axis: Axis,
+  line: number,
+  neighbors: readonly Frame[],
+): Guide | null {
+  'worklet';
+  const alignedFrames = neighbors.filter((neighbor) =>
+    getLines(neighbor, axis).some((target) => Math.abs(target - line) <= ALIGNMENT_TOLERANCE),
+  );
+  const span = alignedFrames.length > 0 && getBounds([frame, ...alignedFrames]);
+  if (!span) return null;
+  return axis === 'x'
+    ? { from: { x: line, y: span.y }, to: { x: line, y: span.y + span.h } }
+    : { from: { x: span.x, y: line }, to: { x: span.x + span.w, y: line } };
+}
+
+/** Returns guides on the lines that `frame` shares with neighbors, long enough to span them. */
 export function listGuides(frame: Frame, neighbors: readonly Frame[]): Guide[] {
   'worklet';
   const axes: Axis[] = ['x', 'y'];
-  return axes.flatMap((axis) =>
-    getLines(frame, axis).flatMap((line) => {
-      const alignedFrames = neighbors.filter((neighbor) =>
-        getLines(neighbor, axis).some((target) => Math.abs(target - line) <= ALIGNMENT_TOLERANCE),
-      );
-      const span = alignedFrames.length > 0 && getBounds([frame, ...alignedFrames]);
-      if (!span) return [];
-      return axis === 'x'
-        ? { from: { x: line, y: span.y }, to: { x: line, y: span.y + span.h } }
-        : { from: { x: span.x, y: line }, to: { x: span.x + span.w, y: line } };
-    }),
-  );
+  return axes.flatMap((axis) => {
+    const [start, center, end] = getLines(frame, axis).map((line) =>
+      findGuide(frame, axis, line, neighbors),
+    );
+    // Between two aligned edges, the center says nothing more.
+    return (start && end ? [start, end] : [start, center, end]).flatMap((guide) => guide ?? []);
+  });
 }

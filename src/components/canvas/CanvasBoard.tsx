@@ -8,7 +8,6 @@ import type { Board } from '@/api/records';
 import { toItemFrame } from '@/canvas/geometry';
 import type { Size } from '@/components/grid/useMeasuredSize';
 import { Button } from '@/components/ui/Button';
-import { useDisclosure } from '@/components/ui/useDisclosure';
 
 import { CanvasHeader } from './CanvasHeader';
 import { CanvasSurface } from './CanvasSurface';
@@ -48,7 +47,6 @@ export function CanvasBoard(props: CanvasBoardProps): ReactElement {
   const { isEditing, selectedEntry, typing } = editor;
   const dragValues = useDragValues(selectedEntry);
   const keyboardTop = useKeyboardTop(containerRef);
-  const picker = useDisclosure();
   const typedItemId = typing.draft?.itemId;
 
   function openImage(itemId: string | null): void {
@@ -74,7 +72,7 @@ export function CanvasBoard(props: CanvasBoardProps): ReactElement {
       <View
         ref={containerRef}
         collapsable={false}
-        aria-hidden={picker.control.isOpen}
+        aria-hidden={editor.isPickerOpen}
         style={styles.board}
       >
         <CanvasSurface
@@ -125,17 +123,11 @@ export function CanvasBoard(props: CanvasBoardProps): ReactElement {
         {selectedEntry && editor.isAdjusting && (
           <AdjustToolbar entry={selectedEntry} editor={editor} />
         )}
-        {isEditing && !editor.isAdjusting && (
-          <EditToolbar
-            editor={editor}
-            view={view}
-            onAddImages={() => void typing.finishTyping().then(picker.open)}
-          />
-        )}
+        {isEditing && !editor.isAdjusting && <EditToolbar editor={editor} view={view} />}
         {!isEditing && entries.length > 0 && <ZoomBar view={view} />}
       </View>
-      {picker.control.isOpen && (
-        <ImagePicker onAdd={editor.actions.addImages} onClose={picker.control.onClose} />
+      {editor.isPickerOpen && (
+        <ImagePicker onAdd={editor.actions.addImages} onClose={editor.closePicker} />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SyncBadge } from '@/components/status/SyncBadge';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,62 +9,53 @@ import { goBack } from '@/navigation/routes';
 import { useContentInsets } from '@/navigation/useContentInsets';
 import { useSidebar } from '@/navigation/useSidebar';
 import { useWindowLayout } from '@/navigation/useWindowLayout';
-import { createStylesHook, layout, radius, spacing } from '@/theme';
+import { layout, spacing } from '@/theme';
 
 export const CANVAS_HEADER_HEIGHT = layout.touchTarget + 2 * spacing.md;
 
-/** Floats over the canvas. Each part has its own background, to stay legible above any image. */
-export function CanvasHeader({
-  title,
-  children,
-}: {
+interface CanvasHeaderProps {
   title: string;
+  /** Controls at the end of the bar. */
   children?: ReactNode;
-}): ReactElement {
+}
+
+/** Floats over the canvas. The sync badge has its own row, so that it never squeezes the title. */
+export function CanvasHeader({ title, children }: CanvasHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { top, left, right } = useContentInsets();
   const sidebar = useSidebar();
-  const paddingHorizontal = useWindowLayout().isTabletLayout ? spacing.xl : spacing.md;
+  const paddingHorizontal = useWindowLayout().isTabletLayout ? spacing.xl : layout.gutter;
 
   return (
     <View pointerEvents="box-none" style={[styles.header, { top, left, right, paddingHorizontal }]}>
-      <View pointerEvents="box-none" style={styles.row}>
-        <View style={[styles.title, sidebar.isVisible && styles.titleBesideSidebar]}>
-          {!sidebar.isVisible && (
-            <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
-          )}
-          <Text role="heading" variant="heading" numberOfLines={1} style={styles.titleText}>
-            {title}
-          </Text>
-        </View>
-        <View pointerEvents="box-none" style={styles.actions}>
-          {children}
-        </View>
+      <View style={styles.row}>
+        {!sidebar.isVisible && (
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={goBack}
+            style={styles.back}
+          />
+        )}
+        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {children}
       </View>
-      {!sidebar.isVisible && (
-        <View pointerEvents="box-none" style={styles.badge}>
-          <SyncBadge />
-        </View>
-      )}
+      {!sidebar.isVisible && <SyncBadge />}
     </View>
   );
 }
 
-const useStyles = createStylesHook((palette) => ({
-  header: { position: 'absolute', gap: spacing.xs, paddingTop: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: {
-    flexShrink: 1,
+const styles = StyleSheet.create({
+  header: { position: 'absolute', alignItems: 'flex-end', gap: spacing.xs, paddingTop: spacing.md },
+  row: {
+    alignSelf: 'stretch',
     minHeight: layout.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: spacing.md,
-    borderRadius: radius.button,
-    backgroundColor: palette.background,
+    gap: spacing.sm,
   },
-  titleBesideSidebar: { marginLeft: -spacing.xs, paddingLeft: spacing.md },
-  titleText: { flexShrink: 1 },
-  actions: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  badge: { alignItems: 'flex-end' },
-}));
+  back: { marginLeft: -14, marginRight: -spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,10 +1,14 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { useSharedValue, withDecay } from 'react-native-reanimated';
+import {
+  Gesture,
+  type ComposedGesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
+import { useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getDoubleTapCamera, getPanRange, panCamera, zoomCamera } from '@/canvas/camera';
 import { applyDrag, startDrag } from '@/canvas/drag';
-import type { ItemFrame, Point } from '@/canvas/geometry';
+import { getBounds, getCenter, type ItemFrame, type Point } from '@/canvas/geometry';
 import { findItemAt } from '@/canvas/hitTesting';
 
 import { animateCamera, readCamera, setCamera, type CanvasView } from './canvasView';
@@ -38,7 +42,9 @@ export function useCanvasGestures(options: CanvasGestureOptions): ComposedGestur
   const touchPoint = useSharedValue<Point>({ x: 0, y: 0 });
   // How far the finger traveled before the pan became active and began to count its translation.
   const activationOffset = useSharedValue<Point>({ x: 0, y: 0 });
-  const flingEndTime = useSharedValue(0);
+  const focalPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  // Runs from 1 to 0 during a fling.
+  const flingCountdown = useSharedValue(0);
   const didStopFling = useSharedValue(false);
 
   const pan = Gesture.Pan()
@@ -47,8 +53,8 @@ export function useCanvasGestures(options: CanvasGestureOptions): ComposedGestur
     .onBegin(({ x, y }) => {
       'worklet';
       touchPoint.set({ x, y });
-      didStopFling.set(Date.now() < flingEndTime.get());
-      flingEndTime.set(0);
+      didStopFling.set(flingCountdown.get() > 0);
+      flingCountdown.set(0);
       if (didStopFling.get()) setCamera(view, readCamera(view));
     })
     .onStart(({ x, y, translationX, translationY, numberOfPointers }) => {
@@ -84,20 +90,29 @@ export function useCanvasGestures(options: CanvasGestureOptions): ComposedGestur
         scheduleOnRN(onDragEnd, draggedItem);
       } else if (Math.hypot(velocityX, velocityY) >= MIN_FLING_SPEED) {
         const range = getPanRange(readCamera(view), view.contentBounds, view.area);
-        flingEndTime.set(Date.now() + FLING_DURATION_MS);
+        flingCountdown.set(1);
+        flingCountdown.set(withTiming(0, { duration: FLING_DURATION_MS }));
         view.x.set(withDecay({ velocity: velocityX, clamp: range.x }));
         view.y.set(withDecay({ velocity: velocityY, clamp: range.y }));
       }
     });
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
+  function trackFocalPoint({ allTouches }: GestureTouchEvent): void {
     'worklet';
-    // When one finger lifts, the focal point jumps to the other.
-    if (numberOfPointers < 2 || drag.get()) return;
-    const focalPoint = { x: focalX, y: focalY };
-    view.isFitted.set(false);
-    setCamera(view, zoomCamera(readCamera(view), scaleChange, focalPoint, view.fit.scale));
-  });
+    const bounds = getBounds(allTouches.map(({ x, y }) => ({ x, y, w: 0, h: 0 })));
+    if (bounds && allTouches.length > 1) focalPoint.set(getCenter(bounds));
+  }
+
+  // The event's own focal point jumps when a finger lifts, and its origin varies by platform.
+  const pinch = Gesture.Pinch()
+    .onTouchesDown(trackFocalPoint)
+    .onTouchesMove(trackFocalPoint)
+    .onChange(({ scaleChange }) => {
+      'worklet';
+      if (drag.get()) return;
+      view.isFitted.set(false);
+      setCamera(view, zoomCamera(readCamera(view), scaleChange, focalPoint.get(), view.fit.scale));
+    });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

@@ -59,7 +59,7 @@ export const canvas = {
   },
   empty: {
     title: 'A blank canvas',
-    tablet: 'Arrange images, titles and notes any way you like.',
+    tablet: 'Lay out images, titles and notes freely.',
     editing: 'Start with a title, a note or an image from the bar below.',
     phone: 'Move captures to this board, then arrange them on your tablet or desktop.',
     start: 'Start arranging',

@@ -5,9 +5,9 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { readCamera, type CanvasView } from '../canvasView';
 
 /** In dp. The spacing follows the zoom, and halves each time that it has doubled. */
-const MIN_SPACING = 20;
+const MIN_SPACING = 18;
 /** In board units, at the actual size. */
-const SPACING = 32;
+const SPACING = 24;
 
 const DOTS = Skia.RuntimeEffect.Make(`
   uniform float2 origin;

@@ -1,4 +1,4 @@
-import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import { Canvas, Group, LinearGradient, Picture, Rect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -9,6 +9,8 @@ import { readCamera } from '../canvasView';
 import { DotGrid } from './DotGrid';
 import { SelectionMarks } from './SelectionMarks';
 import { useScene, type SceneOptions } from './useScene';
+
+const HEADER_FADE_HEIGHT = 28;
 
 export function SceneCanvas(props: SceneOptions): ReactElement {
   const { view, dragValues } = props;
@@ -44,6 +46,14 @@ export function SceneCanvas(props: SceneOptions): ReactElement {
         <Picture picture={inFront} />
       </Group>
       <SelectionMarks view={view} dragValues={dragValues} palette={palette} />
+      {/* Content fades out under the header, which keeps the board's name legible. */}
+      <Rect x={0} y={0} width={view.viewport.w} height={view.area.y}>
+        <LinearGradient
+          start={{ x: 0, y: view.area.y - HEADER_FADE_HEIGHT }}
+          end={{ x: 0, y: view.area.y }}
+          colors={[`${palette.background}f0`, `${palette.background}00`]}
+        />
+      </Rect>
     </Canvas>
   );
 }

@@ -14,13 +14,12 @@ import type { CanvasEditor } from './useCanvasEditor';
 interface EditToolbarProps {
   editor: CanvasEditor;
   view: CanvasView;
-  onAddImages: () => void;
 }
 
 /** In dp, at the normal text size. A narrower canvas, as in split view, shows icons only. */
 const MIN_WIDTH_FOR_TEXT = 440;
 
-export function EditToolbar({ editor, view, onAddImages }: EditToolbarProps): ReactElement {
+export function EditToolbar({ editor, view }: EditToolbarProps): ReactElement {
   const { t } = useTranslation();
   const { actions, typing } = editor;
   const { undoSteps, redoSteps } = useStore(actions.history.store);
@@ -30,7 +29,7 @@ export function EditToolbar({ editor, view, onAddImages }: EditToolbarProps): Re
   const tools: { kind: 'title' | 'note' | 'image'; icon: IconName; onPress: () => void }[] = [
     { kind: 'title', icon: 'text', onPress: () => void typing.addText('title') },
     { kind: 'note', icon: 'document-text-outline', onPress: () => void typing.addText('note') },
-    { kind: 'image', icon: 'image-outline', onPress: onAddImages },
+    { kind: 'image', icon: 'image-outline', onPress: editor.openPicker },
   ];
 
   return (

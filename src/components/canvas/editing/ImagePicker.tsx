@@ -13,7 +13,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { SearchField } from '@/components/ui/SearchField';
 import { createCaptureQuery, type BuiltInCollection } from '@/library/collections';
-import { useBackButton } from '@/navigation/useBackButton';
 import { createStylesHook, motion, spacing } from '@/theme';
 
 interface ImagePickerProps {
@@ -41,7 +40,6 @@ export function ImagePicker({ onAdd, onClose }: ImagePickerProps): ReactElement 
   const [collection, setCollection] = useState<BuiltInCollection>('all');
   const [text, setText] = useState('');
   const [searchedText] = useDebounce(text, SEARCH_DELAY_MS);
-  useBackButton(true, onClose);
 
   async function addSelected(): Promise<void> {
     if (await onAdd([...selectedIds])) onClose();

@@ -86,5 +86,11 @@ const styles = StyleSheet.create({
     outlineWidth: 2,
     outlineOffset: 4,
   },
-  input: { flex: 1, textAlignVertical: 'top', includeFontPadding: false, outlineWidth: 0 },
+  input: {
+    flex: 1,
+    textAlignVertical: 'top',
+    includeFontPadding: false,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

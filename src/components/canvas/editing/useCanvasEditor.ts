@@ -18,11 +18,14 @@ export interface CanvasEditor {
   selectedEntry: CanvasEntry | null;
   /** The buttons that move and resize the selected item are shown. */
   isAdjusting: boolean;
+  isPickerOpen: boolean;
   actions: CanvasActions;
   typing: Typing;
   startEditing(): void;
   stopEditing(): void;
   setIsAdjusting(isAdjusting: boolean): void;
+  openPicker(): void;
+  closePicker(): void;
   /** Also brings `entry` into view. */
   selectEntry(entry: CanvasEntry): void;
   tapItem(itemId: string | null): void;
@@ -40,6 +43,7 @@ export function useCanvasEditor(options: EditorOptions): CanvasEditor {
   // A draft that could not be saved opens again with its board.
   const [isEditModeOn, setIsEditModeOn] = useState(typing.draft !== null);
   const [selection, setSelection] = useState<{ id: string; isAdjusting: boolean } | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const draggedEntryRef = useRef<CanvasEntry>(null);
 
   const findEntry = (itemId?: string | null): CanvasEntry | null =>
@@ -58,17 +62,21 @@ export function useCanvasEditor(options: EditorOptions): CanvasEditor {
     setIsEditModeOn(false);
   }
 
-  useBackButton(isEditing && isFocused, () => void stopEditing());
+  const closePicker = (): void => setIsPickerOpen(false);
+  useBackButton(isEditing && isFocused, isPickerOpen ? closePicker : () => void stopEditing());
 
   return {
     isEditing,
     selectedEntry,
     isAdjusting: selectedEntry !== null && selection?.isAdjusting === true,
+    isPickerOpen,
     actions,
     typing,
     startEditing: guardEdit(() => setIsEditModeOn(true)),
     stopEditing: () => void stopEditing(),
     setIsAdjusting: (isAdjusting) => setSelection(selection && { ...selection, isAdjusting }),
+    openPicker: () => void typing.finishTyping().then(setIsPickerOpen),
+    closePicker,
 
     selectEntry(entry) {
       selectItem(entry.id);
