@@ -114,6 +114,25 @@ test('Share exports the original bytes under the title', async ({ page, account 
   ]);
 });
 
+test('a link without a cover shows its domain and opens in the browser', async ({
+  page,
+  account,
+}) => {
+  const sourceUrl = 'https://type.example.test/notes';
+  const noCover = { assetRef: null, thumbRef: null, width: 0, height: 0 };
+  await signInWithCaptures(page, account, [
+    { kind: 'link', sourceUrl, siteDomain: 'type.example.test', ...noCover },
+  ]);
+  await openFirstTile(page, 'Links');
+  await expect(page.getByTestId('viewer-image')).toContainText('type.example.test');
+
+  await getButton(page, 'Open type.example.test').click();
+
+  await expect
+    .poll(() => page.evaluate(() => window.device.openedUrls))
+    .toEqual([{ url: sourceUrl, target: 'browser' }]);
+});
+
 test('Delete moves on to the next capture, and Undo returns to the deleted one', async ({
   page,
   account,
