@@ -1,15 +1,14 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useLayoutEffect, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
-import { parseQueryParams, type CaptureQueryParams } from '@/navigation/routes';
+import { parseQueryParams } from '@/navigation/routes';
+import { useRouteParams } from '@/navigation/useRouteParams';
 import { startSearch, useSearchStore } from '@/stores/searchStore';
-
-type SearchParams = CaptureQueryParams & { savedSearchId?: string; request?: string };
 
 /** Adopts the query of each `openSearch` call or link, and focuses the field if that is empty. */
 export function useSearchRequest(inputRef: RefObject<TextInput | null>): void {
-  const { collection, text, colors, savedSearchId, request } = useLocalSearchParams<SearchParams>();
+  const { collection, text, colors, savedSearchId, request } = useRouteParams();
   const isFocused = useIsFocused();
 
   useLayoutEffect(() => {

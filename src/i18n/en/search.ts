@@ -25,7 +25,7 @@ export const search = {
   noResults: {
     title: 'No captures found',
     broaden: 'Try a broader search.',
-    respell: 'Check the spelling, or type just the start of a word.',
+    respell: 'Check the spelling, or type fewer letters.',
     recolor: 'Nothing here is close to that color. Try a neighboring one.',
     empty: 'There is nothing here yet.',
     scope: 'Search everywhere',

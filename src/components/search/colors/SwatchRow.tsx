@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/Icon';
@@ -96,12 +96,8 @@ interface ToolButtonProps {
 
 function ToolButton({ label, onPress, children }: ToolButtonProps): ReactElement {
   const styles = useStyles();
-  const openTool = guardColorLimit(() => {
-    Keyboard.dismiss();
-    onPress();
-  });
   return (
-    <Touchable aria-label={label} onPress={openTool} style={styles.target}>
+    <Touchable aria-label={label} onPress={guardColorLimit(onPress)} style={styles.target}>
       <View style={styles.tool}>{children}</View>
     </Touchable>
   );

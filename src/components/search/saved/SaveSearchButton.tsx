@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { guardEdit, runEdit } from '@/components/status/runEdit';
 import { Chip } from '@/components/ui/Chip';
@@ -45,7 +44,6 @@ export function SaveSearchButton({ isIconOnly }: { isIconOnly: boolean }): React
   }
 
   function openSheet(): void {
-    Keyboard.dismiss();
     if (activeSearch) optionsMenu.openMenu(activeSearch);
     else guardEdit(origin ? updateMenu.open : nameSheet.open)();
   }
