@@ -69,6 +69,17 @@ export function describePush(context: ContractContext): void {
       expect(await getLastResult(edit)).toMatchObject({ status: 200, record: { title: 'Second' } });
     });
 
+    test('a replay gets 409 once a recovery has replaced the record', async () => {
+      const edit = updateLink({ title: 'Since the restore' }, 1000);
+      const recovery = { ...updateLink({ title: 'Recovered' }), isRecovery: true };
+      await getLastResult(createLink(), edit);
+      await getLastResult(recovery);
+      expect(await context.api.pushChanges([edit, recovery])).toMatchObject([
+        { status: 409, record: { title: 'Recovered' } },
+        { status: 200 },
+      ]);
+    });
+
     test('a derived update never conflicts, and keeps the timestamp and a title', async () => {
       const edit = updateLink({ title: 'Mine' }, 1000);
       const result = await getLastResult(

@@ -92,12 +92,22 @@ function applyToLibrary(library: FakeLibrary, change: Change): void {
   if (stored && stored.deleted !== record.deleted) cascadeToCanvasItems(library, entity, record);
 }
 
+/** A recovered version may have undone the earlier changes of its record. */
+function revokeReceipts({ receipts }: FakeLibrary, recordKey: string): void {
+  const error = { code: 'stale_change', message: 'id: A recovered version replaced this change.' };
+  for (const [id, receipt] of receipts) {
+    if (receipt.recordKey === recordKey) receipts.set(id, { status: 409, error, recordKey });
+  }
+}
+
 function createReceipt(library: FakeLibrary, change: Change, filter: ChangeFilter): Receipt {
   try {
     const refusalStatus = filter(change);
     if (refusalStatus)
       throw new HttpError(refusalStatus, 'injected_fault', 'The change was refused.');
     applyToLibrary(library, change);
+    if (change.isRecovery && change.op !== 'create')
+      revokeReceipts(library, formatRecordKey(change));
     return { status: 200, error: null, recordKey: formatRecordKey(change) };
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;

@@ -12,7 +12,7 @@ async function pushFromDesktop({ api, ledger, trace }: World, changes: Change[])
     trace.push(`desktop ${results[index]?.status} ${JSON.stringify(change)}`);
     // The desktop is not under test, so an edit that it loses counts as reported.
     ledger.recordEdit(change).isReported = results[index]?.status !== 200;
-    ledger.recordPush(change);
+    ledger.recordPush(change, results[index]?.status);
   }
 }
 

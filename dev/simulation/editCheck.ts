@@ -67,6 +67,15 @@ function isNewer(entry: LedgerEntry, other: LedgerEntry): boolean {
   return entry.order > other.order || entry.change.modifiedAt >= other.effectiveTime;
 }
 
+/** Neither a restore nor a recovery may undo a user's applied update or deletion unreported. */
+function mustSurviveRestore({ change, isApplied }: LedgerEntry): boolean {
+  return isApplied && isDeviceChange(change) && change.op !== 'create' && !isDerivedEdit(change);
+}
+
+function isDeviceChange(change: Change): boolean {
+  return 'sequence' in change;
+}
+
 /** The server deletes and restores a canvas item together with its board or capture. */
 function listParentKeys(record: LibraryRecord): string[] {
   return 'boardId' in record ? [`board:${record.boardId}`, `capture:${record.captureId}`] : [];
@@ -90,6 +99,7 @@ export function findLostEdits(ledger: Ledger, library: ServerLibrary): string[] 
       entries.filter(
         (other) =>
           other !== entry &&
+          !(other.change.isRecovery && mustSurviveRestore(entry)) &&
           keys.includes(formatRecordKey(other.change)) &&
           getWrittenFields(other.change, tagNames).get(field) === value,
       );
@@ -103,10 +113,10 @@ export function findLostEdits(ledger: Ledger, library: ServerLibrary): string[] 
       const wasDeleted = change.op === 'delete' || listWriters(keys, 'deleted', 'true').length > 0;
       // A restore may erase a deleted record, or one that only the desktop had seen.
       const isExcused =
-        entry.isRolledBack && (wasDeleted || change.op !== 'create' || !('sequence' in change));
+        entry.isRolledBack && (wasDeleted || change.op !== 'create' || !isDeviceChange(change));
       return isExcused ? null : 'the record is missing';
     }
-    if (entry.isRolledBack) return null;
+    if (entry.isRolledBack && !mustSurviveRestore(entry)) return null;
 
     const finalFields = flattenFields(record, tagNames);
     for (const [field, value] of getIntendedFields(change, tagNames)) {
@@ -116,7 +126,20 @@ export function findLostEdits(ledger: Ledger, library: ServerLibrary): string[] 
       const isSuperseded = listWriters(keys, field, finalValue).some(
         (other) => isNewer(other, entry) || formatRecordKey(other.change) !== key,
       );
-      if (!isSuperseded) return `${field} is ${finalValue}`;
+      // The edit that superseded this one may itself have been undone, and is checked on its own.
+      const wasSuperseded =
+        ledger.isAfterRestore &&
+        entries.some(
+          (other) =>
+            other !== entry &&
+            other.isApplied &&
+            !other.change.isRecovery &&
+            other.change.op !== 'create' &&
+            other.effectiveTime >= entry.effectiveTime &&
+            formatRecordKey(other.change) === key &&
+            getWrittenFields(other.change, tagNames).has(field),
+        );
+      if (!isSuperseded && !wasSuperseded) return `${field} is ${finalValue}`;
     }
     return null;
   }

@@ -2,6 +2,7 @@ import type { Change } from '@/api/edits';
 import type { SqlReader } from '@/db/database';
 import { formatRecordKey } from '@/records/edits/editOperations';
 import { selectChanges } from '@/records/edits/localChanges';
+import { APPLIED_STATUS } from '@/sync/results';
 
 /** An edit that someone made, and what became of it. */
 export interface LedgerEntry {
@@ -11,6 +12,8 @@ export interface LedgerEntry {
   /** The timestamp by which the server ranks it: its own, or the server's time if that is earlier. */
   effectiveTime: string;
   isAcknowledged: boolean;
+  /** Whether the server's first answer was 200. */
+  isApplied: boolean;
   /** Whether its user saw it in the failed or replaced list, or discarded it. */
   isReported: boolean;
   /** Whether a restore of the server undid it after it was acknowledged. */
@@ -30,6 +33,7 @@ export class Ledger {
       order: this.entries.size,
       effectiveTime: change.modifiedAt,
       isAcknowledged: false,
+      isApplied: false,
       isReported: false,
       isRolledBack: false,
     };
@@ -38,7 +42,7 @@ export class Ledger {
   }
 
   /** Records that the server has answered `change`, at the time of the call. */
-  recordPush(change: Change): void {
+  recordPush(change: Change, status: number | undefined): void {
     const { id, modifiedAt } = change;
     // Recovery puts a lost version back whole, which makes it an edit of each field that differs.
     if (this.isAfterRestore && !this.entries.has(id)) this.recordEdit(change).isReported = true;
@@ -46,6 +50,7 @@ export class Ledger {
     if (!entry || entry.isAcknowledged) return;
     const now = new Date().toISOString();
     entry.isAcknowledged = true;
+    entry.isApplied = status === APPLIED_STATUS;
     entry.change = { ...entry.change, modifiedAt };
     entry.effectiveTime = modifiedAt < now ? modifiedAt : now;
   }

@@ -41,7 +41,7 @@ export function createFaultyApi(
     );
     const sentChanges = changes.filter((change) => change !== refusedChange);
     const sentResults = await api.pushChanges(sentChanges);
-    for (const change of sentChanges) ledger.recordPush(change);
+    sentChanges.forEach((change, index) => ledger.recordPush(change, sentResults[index]?.status));
     return changes.map((change) => {
       const result = sentResults.find(({ id }) => id === change.id) ?? {
         id: change.id,

@@ -29,4 +29,9 @@ type EditOf<Entity extends EntityName> = { entity: Entity; entityId: string } & 
 export type Edit = { [Entity in EntityName]: EditOf<Entity> }[EntityName];
 
 /** An edit as it is pushed. The server applies each `id` once. */
-export type Change = Edit & { id: string; modifiedAt: string };
+export type Change = Edit & {
+  id: string;
+  modifiedAt: string;
+  /** Whether the change re-creates what a restore of the server lost. */
+  isRecovery?: boolean;
+};

@@ -4,6 +4,7 @@ import type { FeedEntry } from '@/api/responses';
 import type { Transaction } from '@/db/database';
 import { adoptServerRecords, type RecordsById } from '@/records/edits/serverRecords';
 
+import { markOverwrittenChanges } from './appliedChanges';
 import { confirmRecords, forgetUnconfirmedRecords } from './unconfirmedRecords';
 
 interface EntityEntries {
@@ -62,6 +63,7 @@ export async function writeFeedEntries(
   for (const [entity, group] of groupEntries(entries)) {
     await trackUnreadableRecords(transaction, entity, group);
     const currentRecords = await confirmRecords(transaction, entity, group.records);
+    await markOverwrittenChanges(transaction, entity, currentRecords);
     await adoptServerRecords(transaction, entity, currentRecords);
     unreadableCount += group.unreadableIds.size;
   }

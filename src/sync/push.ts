@@ -10,7 +10,7 @@ import { rejectChange, writeResults } from './results';
 import type { FailureCause, SyncContext } from './types';
 
 // Well under the server's limits, so that a batch passes a slow connection within the timeout.
-const MAX_BATCH_SIZE = 200;
+export const MAX_BATCH_SIZE = 200;
 const MAX_BATCH_CHARACTER_COUNT = 256 * 1024;
 
 const CAUSE_BY_UPLOAD_STATUS: Record<number, FailureCause> = {
@@ -26,16 +26,22 @@ const CAUSE_BY_PUSH_STATUS: Record<number, FailureCause> = {
   422: 'invalid',
 };
 
-function getRefusal(
-  error: unknown,
-  causeByStatus: Record<number, FailureCause>,
-): { cause: FailureCause; message: string } | null {
+interface Refusal {
+  cause: FailureCause;
+  message: string;
+}
+
+function getRefusal(error: unknown, causeByStatus: Record<number, FailureCause>): Refusal | null {
   if (!isRefusal(error, Object.keys(causeByStatus).map(Number))) return null;
   const cause = causeByStatus[error.status ?? 0];
   return cause ? { cause, message: error.message } : null;
 }
 
-function convertToRequest(change: LocalChange): Change {
+export function getPushRefusal(error: unknown): Refusal | null {
+  return getRefusal(error, CAUSE_BY_PUSH_STATUS);
+}
+
+export function convertToRequest(change: LocalChange): Change {
   const { id, entity, entityId, op, modifiedAt } = change;
   return {
     id,
@@ -44,6 +50,7 @@ function convertToRequest(change: LocalChange): Change {
     op,
     modifiedAt,
     ...(isDerivedEdit(change) && { isDerived: true }),
+    ...(change.isRecovery && { isRecovery: true }),
     ...(change.op !== 'delete' && { payload: change.payload }),
   } as Change;
 }
@@ -52,7 +59,7 @@ function convertToRequest(change: LocalChange): Change {
  * Returns the leading changes of `queue` that may share a request. A batch ends before an upload,
  * which would delay it, and before a change that needs the result of a create in the batch.
  */
-function takeBatch(queue: readonly LocalChange[]): LocalChange[] {
+export function takeBatch(queue: readonly LocalChange[]): LocalChange[] {
   const batch: LocalChange[] = [];
   const createdKeys = new Set<string>();
   let characterCount = 0;
@@ -85,7 +92,10 @@ async function readPushableChanges(
   }
 }
 
-function reportRejectedChanges({ emitEvent }: SyncContext, changes: readonly LocalChange[]): void {
+export function reportRejectedChanges(
+  { emitEvent }: SyncContext,
+  changes: readonly LocalChange[],
+): void {
   const summaries = changes.map(summarizeChange);
   const failedChanges = summaries.filter(({ state }) => state === 'failed');
   const replacedChanges = summaries.filter(({ state }) => state === 'replaced');
@@ -96,7 +106,7 @@ function reportRejectedChanges({ emitEvent }: SyncContext, changes: readonly Loc
 async function failChange(
   context: SyncContext,
   { id }: LocalChange,
-  { cause, message }: { cause: FailureCause; message: string },
+  { cause, message }: Refusal,
 ): Promise<void> {
   const changes = await context.database.transact(async (transaction) => {
     // The user may have discarded the change during the request.
@@ -153,7 +163,7 @@ export async function pushQueue(context: SyncContext): Promise<boolean> {
     try {
       await pushBatch(context, batch);
     } catch (error) {
-      const refusal = getRefusal(error, CAUSE_BY_PUSH_STATUS);
+      const refusal = getPushRefusal(error);
       if (!refusal) throw error;
       // Halving the batch isolates the change at fault.
       if (batch.length === 1) await failChange(context, firstChange, refusal);

@@ -6,6 +6,7 @@ import {
   applyChange,
   diffRecords,
   isChangeSatisfied,
+  isDerivedEdit,
   subtractEdit,
 } from '@/records/edits/editOperations';
 import {
@@ -23,12 +24,13 @@ import {
   type RecordsById,
 } from '@/records/edits/serverRecords';
 
+import { keepAppliedChanges, type SettledChange } from './appliedChanges';
 import { createRecoveryChanges } from './recovery';
 import { relinkTag } from './tagRelinking';
 import type { FailureCause } from './types';
 import { addUnconfirmedRecords } from './unconfirmedRecords';
 
-const APPLIED_STATUS = 200;
+export const APPLIED_STATUS = 200;
 const CONFLICT_STATUS = 409;
 const CAUSE_BY_STATUS: Record<number, FailureCause> = {
   404: 'notFound',
@@ -71,6 +73,17 @@ function isSettled(outcome: Outcome): boolean {
   const { change, status, record } = outcome;
   if (status !== CONFLICT_STATUS || !record) return status === APPLIED_STATUS;
   return getDuplicateTagId(outcome) !== null || isChangeSatisfied(record, change);
+}
+
+/** Returns the user's settled updates and deletions, each with the timestamp that the server gave it. */
+function listSettledChanges(outcomes: readonly Outcome[]): SettledChange[] {
+  return outcomes.filter(isSettled).flatMap(({ change, status, record }) => {
+    if (change.op === 'create' || change.isRecovery || isDerivedEdit(change)) return [];
+    // The server lowers a timestamp in the future, with which a replay would win every conflict.
+    const modifiedAt =
+      record && record.modifiedAt < change.modifiedAt ? record.modifiedAt : change.modifiedAt;
+    return { change: { ...change, modifiedAt }, isApplied: status === APPLIED_STATUS };
+  });
 }
 
 /**
@@ -179,6 +192,7 @@ export async function writeResults(
   const rejectedChanges: LocalChange[] = [];
   for (const [entity, group] of groupByEntity(outcomes)) {
     rejectedChanges.push(...(await updateChanges(transaction, entity, group)));
+    await keepAppliedChanges(transaction, entity, listSettledChanges(group));
     const followUpChanges = group.flatMap((outcome) => listFollowUpChanges(outcome, createId));
     await enqueueChanges(transaction, followUpChanges, 'first');
     await adoptReturnedRecords(transaction, entity, group);

@@ -2,6 +2,7 @@ import { ApiError } from '@/api/errors';
 
 import { removeDeletedCaptures } from './cacheRemoval';
 import { getSyncErrorCode } from './errorCodes';
+import { replayOverwrittenChanges } from './overwrittenChanges';
 import { canPushChanges, type Puller } from './pull';
 import { pushQueue } from './push';
 import { requeueLostRecords } from './recovery';
@@ -25,7 +26,7 @@ async function exchangeChanges(context: SyncContext, puller: Puller): Promise<vo
     });
     if (isCaughtUp) await requeueLostRecords(context);
     const hasPushed = await pushQueue(context);
-    if (isCaughtUp && !hasPushed) return;
+    if (isCaughtUp && !hasPushed && !(await replayOverwrittenChanges(context))) return;
   }
 }
 

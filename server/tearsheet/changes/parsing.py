@@ -31,6 +31,7 @@ class Change:
     op: str
     modified_at: str
     is_derived: bool
+    is_recovery: bool
     payload: dict[str, Any]
 
 
@@ -46,6 +47,7 @@ def parse_change(raw_change: dict[str, Any]) -> Change:
         op=values["op"],
         modified_at=values["modifiedAt"],
         is_derived=values.get("isDerived", False),
+        is_recovery=values.get("isRecovery", False),
         payload=payload,
     )
     if change.is_derived:

@@ -5,7 +5,7 @@ import logging
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import insert, select
+from sqlalchemy import insert, select, tuple_, update
 
 from tearsheet.changes.models import ChangeReceipt
 from tearsheet.changes.parsing import Change, parse_change
@@ -45,13 +45,17 @@ def apply_changes(account_id: str, raw_changes: list[dict[str, Any]]) -> PushOut
         records = WorkingSet(account_id)
         records.load_keys(filter(None, (receipt.record_key for receipt in receipts.values())))
         batch = ChangeBatch(records, [change for _, change in parsed if isinstance(change, Change)])
+        recovered_keys: set[RecordKey] = set()
         for change_id, change in parsed:
             if change_id not in receipts:
                 receipts[change_id] = (
                     apply_change(batch, change) if isinstance(change, Change) else change
                 )
+                if key := get_recovered_key(change, receipts[change_id]):
+                    recovered_keys.add(key)
             results.append(format_result(change_id, receipts[change_id], records))
         batch.save()
+        revoke_receipts(account_id, recovered_keys)
         save_receipts(account_id, {key: receipts[key] for key in receipts.keys() - replayed_ids})
     return PushOutcome(results, has_changed_records=bool(records.changed_versions))
 
@@ -69,6 +73,12 @@ def apply_change(batch: ChangeBatch, change: Change) -> Receipt:
     except Exception as error:
         return create_failure_receipt(error)
     return Receipt(200, change.entity, change.record_id)
+
+
+def get_recovered_key(change: Change | Receipt, receipt: Receipt) -> RecordKey | None:
+    """Return the key of the stored record that `change` replaced with a recovered version."""
+    is_recovery = isinstance(change, Change) and change.is_recovery and change.op != "create"
+    return receipt.record_key if is_recovery and receipt.status == 200 else None
 
 
 def create_failure_receipt(error: Exception) -> Receipt:
@@ -97,6 +107,25 @@ def load_receipts(account_id: str, change_ids: list[str]) -> dict[str, Receipt]:
         row.change_id: Receipt(row.status, row.entity, row.record_id, row.error)
         for row in db.session.scalars(query)
     }
+
+
+def revoke_receipts(account_id: str, recovered_keys: set[RecordKey]) -> None:
+    """Make replays of the earlier changes of `recovered_keys` answer 409.
+
+    A recovered version predates the changes applied since the restore, so it may have undone them.
+    """
+    if not recovered_keys:
+        return
+    error = ApiError(409, "stale_change", "id: A recovered version replaced this change.")
+    db.session.connection().execute(
+        update(ChangeReceipt)
+        .where(
+            ChangeReceipt.account_id == account_id,
+            ChangeReceipt.status == 200,
+            tuple_(ChangeReceipt.entity, ChangeReceipt.record_id).in_(recovered_keys),
+        )
+        .values(status=error.status, error=json.dumps(error.to_dict()))
+    )
 
 
 def save_receipts(account_id: str, receipts: dict[str, Receipt]) -> None:

@@ -43,6 +43,7 @@ class ChangeSchema(Schema):
     op = Choice("create", "update", "delete", required=True)
     modifiedAt = Timestamp(required=True)
     isDerived = Flag()
+    isRecovery = Flag()
     payload = fields.Dict(
         allow_none=True,
         metadata={"description": "create: the whole record. update: changed fields. delete: none."},

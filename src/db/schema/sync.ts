@@ -18,6 +18,20 @@ export const SYNC_SCHEMA = `
   CREATE INDEX local_changes_by_record ON local_changes (entity, entity_id);
   CREATE INDEX local_changes_by_state ON local_changes (state, sequence);
 
+  -- This device's recent updates and deletions that the server applied, less what later ones
+  -- superseded. They reveal an edit that a restore of the server has undone.
+  CREATE TABLE applied_changes (
+    id TEXT PRIMARY KEY,
+    entity TEXT NOT NULL,
+    entity_id TEXT NOT NULL,
+    modified_at TEXT NOT NULL,
+    body TEXT NOT NULL,
+    is_overwritten INTEGER NOT NULL DEFAULT 0 -- The feed delivered the record without its effect.
+  );
+  CREATE INDEX applied_changes_by_record ON applied_changes (entity, entity_id);
+  CREATE INDEX applied_changes_by_time ON applied_changes (modified_at);
+  CREATE INDEX overwritten_changes ON applied_changes (modified_at) WHERE is_overwritten;
+
   -- The last server record behind each visible record that has queued or failed changes.
   CREATE TABLE server_records (
     entity TEXT NOT NULL,

@@ -12,7 +12,6 @@ import { isDerivedEdit } from './editOperations';
 export type ChangeState = 'queued' | 'failed' | 'replaced';
 
 export type NewChange = Change & {
-  /** Whether the change re-creates what a restore of the server lost. */
   isRecovery: boolean;
   /** The title, name or text of the record. */
   recordLabel: string | null;
