@@ -1,8 +1,8 @@
-import { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import PQueue from 'p-queue';
 
 import type { Services } from '@/services/types';
+import { loadModuleUri } from '@/session/bundledFiles';
 import {
   openAccountLibrary,
   openSampleLibrary,
@@ -19,12 +19,6 @@ const TOKEN_KEY = 'sessionToken';
 /** Transitions run one at a time, so a double tap cannot open a database twice. */
 const transitions = new PQueue({ concurrency: 1 });
 let stopObserving: (() => void) | undefined;
-
-/** On Android this copies the bundled resource to a file, which Skia and the share sheet need. */
-async function loadModuleUri(moduleId: number): Promise<string> {
-  const asset = await Asset.fromModule(moduleId).downloadAsync();
-  return asset.localUri ?? asset.uri;
-}
 
 function computeSha256(bytes: Uint8Array): Promise<ArrayBuffer> {
   return digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
