@@ -9,9 +9,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 
 import { usePalette } from '@/theme';
+
+import { SheetPressable } from './SheetPressable';
 
 export interface TouchableProps extends AccessibilityProps {
   onPress?: () => void;
@@ -27,8 +28,7 @@ export interface TouchableProps extends AccessibilityProps {
 export function Touchable({ style, children, ...props }: TouchableProps): ReactElement {
   const palette = usePalette();
   const isInBottomSheet = useBottomSheetInternal(true) !== null;
-  // On Android, a bottom sheet's pan gesture cancels the presses of React Native's Pressable.
-  const Base = isInBottomSheet && Platform.OS === 'android' ? GesturePressable : Pressable;
+  const Base = isInBottomSheet && Platform.OS === 'android' ? SheetPressable : Pressable;
   const overlayStyle = {
     backgroundColor: palette.pressOverlay,
     borderRadius: StyleSheet.flatten(style)?.borderRadius,
