@@ -134,3 +134,19 @@ test.describe('sign-in', () => {
     await expect(page.getByText('No library yet')).toBeVisible();
   });
 });
+
+test("Sign in on a toast closes the sample's viewer, and leads to the account's library", async ({
+  page,
+  seededAccount,
+}) => {
+  await openSampleLibrary(page);
+  await getHomeEntry(page, 'Inbox').click();
+  await getTiles(page).first().click();
+  await getButton(page, 'Move to board').click();
+
+  await getButton(getToast(page), 'Sign in').click();
+  await expect(page.getByTestId('viewer-controls')).toHaveCount(0);
+  await submitSignIn(page, seededAccount);
+
+  await expect(page.getByText('Synced just now')).toBeVisible();
+});

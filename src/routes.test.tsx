@@ -34,6 +34,8 @@ const ROUTES = [
   ['+not-found.tsx', '/no-such-screen', 'Nothing here'],
   ['viewer.tsx', `/viewer?captureId=${capture.id}`, capture.title!],
   ['(tabs)/search.tsx', '/search?text=cardamom&request=1', '1 capture'],
+  // A link from another app can repeat a parameter.
+  ['(tabs)/search.tsx', '/search?text=cardamom&text=other&colors=a&colors=b', '1 capture'],
   ['(tabs)/(library)/index.tsx', '/', 'Moodboard'],
   ['(tabs)/(library)/collection/[collection].tsx', '/collection/inbox', '12 captures'],
   [

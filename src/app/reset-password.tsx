@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { AccountAddress } from '@/components/setup/formSchemas';
 import { PasswordResetScreen } from '@/components/setup/PasswordResetScreen';
+import { useRouteParams } from '@/navigation/useRouteParams';
 
 export default function PasswordResetRoute(): ReactElement {
-  const { serverAddress = '', email = '' } = useLocalSearchParams<Partial<AccountAddress>>();
+  const { serverAddress = '', email = '' } = useRouteParams();
   return <PasswordResetScreen initialAddress={{ serverAddress, email }} />;
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 
 import {
   createCaptureQuery,
@@ -10,7 +11,7 @@ import { searchColorsSchema } from '@/library/inputRules';
 import { selectIsLibraryShown, useSessionStore } from '@/stores/sessionStore';
 
 /** A `CaptureQuery` as route parameters. A link from another app can put anything in them. */
-export type CaptureQueryParams = Partial<Record<keyof CaptureQuery, string>>;
+type CaptureQueryParams = Partial<Record<keyof CaptureQuery, string>>;
 
 /** The router decodes parameters twice, which would corrupt a `%` in the user's text. */
 function encodeText(text: string): string {
@@ -39,7 +40,7 @@ export function parseQueryParams({
   const hexColors = colors?.split('-').map((digits) => `#${digits}`);
   return {
     collection: parseCollection(collection) ?? 'all',
-    text: decodeText(String(text)),
+    text: decodeText(text),
     colors: searchColorsSchema.safeParse(hexColors).data ?? [],
     order: order === 'oldest' ? 'oldest' : 'newest',
   };
@@ -62,7 +63,28 @@ export function openViewer(query: CaptureQuery, captureId: string): void {
   router.push({ pathname: '/viewer', params: { ...formatQueryParams(query), captureId } });
 }
 
+let isViewerMounted = false;
+
+/** Called by the viewer's route, for `dismissViewer`. */
+export function useViewerRegistration(): void {
+  useEffect(() => {
+    isViewerMounted = true;
+    return () => {
+      isViewerMounted = false;
+    };
+  }, []);
+}
+
+/**
+ * Call before navigating from a toast or sheet that can show above the viewer. iOS would present
+ * the next screen as a second modal, which covers toasts and cannot outlive the viewer.
+ */
+export function dismissViewer(): void {
+  if (isViewerMounted) goBack();
+}
+
 export function openSignIn(): void {
+  dismissViewer();
   router.navigate('/sign-in');
 }
 

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { describeCause } from '@/components/settings/describeChange';
 import { openChanges } from '@/components/status/SyncBadge';
 import { i18n } from '@/i18n';
+import { dismissViewer } from '@/navigation/routes';
 import { useOpenLibrary } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
 import type { SyncEvent } from '@/sync/types';
@@ -25,6 +26,11 @@ function getEventMessage(event: SyncEvent): string | null {
   }
 }
 
+function reviewChanges(): void {
+  dismissViewer();
+  openChanges();
+}
+
 /** Tells the user about each sync outcome that may need their decision. */
 export function useSyncToasts(): void {
   const { connection } = useOpenLibrary();
@@ -37,7 +43,7 @@ export function useSyncToasts(): void {
         showToast({
           message,
           tone,
-          action: { label: i18n.t('home.sync.review'), onPress: openChanges },
+          action: { label: i18n.t('home.sync.review'), onPress: reviewChanges },
         });
       }),
     [connection],
