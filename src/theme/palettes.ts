@@ -14,6 +14,8 @@ export interface Palette {
   onAccent: string;
   danger: string;
   pressOverlay: string;
+  /** Behind selected text. */
+  textHighlight: string;
   /** Dims the screen behind a sheet or dialog. */
   scrim: string;
   /** A `boxShadow` value for floating bars, dialogs and toasts. */
@@ -35,6 +37,7 @@ const dark: Palette = {
   onAccent: '#14090a',
   danger: '#ff8092',
   pressOverlay: 'rgba(230, 234, 244, 0.1)',
+  textHighlight: 'rgba(255, 138, 101, 0.35)',
   scrim: 'rgba(2, 3, 6, 0.66)',
   floatingShadow: '0 8px 28px rgba(0, 0, 0, 0.5)',
 };
@@ -54,6 +57,7 @@ const light: Palette = {
   onAccent: '#ffffff',
   danger: '#b81d3c',
   pressOverlay: 'rgba(22, 28, 44, 0.08)',
+  textHighlight: 'rgba(185, 58, 23, 0.25)',
   scrim: 'rgba(22, 28, 44, 0.42)',
   floatingShadow: '0 8px 28px rgba(22, 28, 44, 0.16)',
 };

@@ -5,6 +5,7 @@ import { createStylesHook, radius, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface NoticeProps {
   icon: IconName;
@@ -24,6 +25,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  useVoiceOverAnnouncement(isError ? message : undefined);
   return (
     <View role={isError ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
       <View style={styles.mainLine}>

@@ -1,6 +1,6 @@
 import { useScrollToTop } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
 import { useContentInsets } from '@/navigation/useContentInsets';
@@ -46,6 +46,8 @@ export function ScrollScreen({
         <Animated.ScrollView
           ref={scrollRef}
           automaticallyAdjustKeyboardInsets
+          // Android has no keyboard insets, so the end of the content needs the keyboard closed.
+          keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

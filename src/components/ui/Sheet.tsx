@@ -59,6 +59,8 @@ export function Sheet({
         role="dialog"
         aria-label={title}
         aria-modal={isOpen}
+        // A view passes only this form to iOS.
+        accessibilityViewIsModal={isOpen}
         aria-hidden={!isOpen}
         onAccessibilityEscape={onClose}
         pointerEvents={isOpen ? 'auto' : 'none'}

@@ -10,13 +10,14 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, fonts, MAX_FONT_SCALE, radius, spacing, usePalette } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { SheetEntranceContext } from './SheetEntranceContext';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -55,6 +56,7 @@ export function TextField({
   const hasError = error !== undefined;
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput);
+  useVoiceOverAnnouncement(error);
 
   // A keyboard that opens while a sheet slides in leaves the sheet at the wrong height.
   const isSheetEntering = useContext(SheetEntranceContext);
@@ -78,7 +80,10 @@ export function TextField({
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.textSubtle}
-          selectionColor={palette.accent}
+          // iOS derives a translucent highlight from this color, and Android paints it as it is.
+          selectionColor={Platform.OS === 'android' ? palette.textHighlight : palette.accent}
+          cursorColor={palette.accent}
+          selectionHandleColor={palette.accent}
           style={[styles.input, style]}
           onFocus={(event) => {
             setIsFocused(true);

@@ -12,6 +12,11 @@ export function useSheetPresence(isOpen: boolean): { isMounted: boolean; openCou
     setPresence({ ...presence, wasOpen: false });
   }
 
+  // A sheet does not avoid a keyboard that was already open, which would then cover it.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   const isClosing = presence.isMounted && !isOpen;
   useEffect(() => {
     if (!isClosing) return;
