@@ -159,12 +159,14 @@ export async function openDiskStore(options: DiskStoreOptions): Promise<DiskStor
 
     removeAssets: (assetRefs) =>
       writeQueue.add(() =>
-        removeFiles((transaction) =>
-          table.deleteAssetRows(
+        removeFiles(async (transaction) => {
+          // An import may have queued one of them since the caller found it unused.
+          const pinnedRefs = new Set((await readPins(transaction)).assetRefs);
+          return table.deleteAssetRows(
             transaction,
-            assetRefs.filter((assetRef) => !pinnedAssetRefs.includes(assetRef)),
-          ),
-        ),
+            assetRefs.filter((assetRef) => !pinnedRefs.has(assetRef)),
+          );
+        }),
       ),
 
     enforceLimit: () => writeQueue.add(enforceLimit),

@@ -158,6 +158,15 @@ describe('size limit', () => {
     expect(await device.listCacheFiles()).toEqual(['asset-a.preview']);
   });
 
+  test('an original that was imported again since it became unused is not removed', async () => {
+    await openDevice();
+    const { ref } = await importImage();
+
+    await device.imageCache.removeAssets([ref]);
+
+    expect(await device.listCacheFiles()).toEqual([ref]);
+  });
+
   test('removing an asset deletes its renditions too', async () => {
     await openDevice();
     await loadImages('a', 'a.thumb', 'a.segment-0', 'ab.thumb');
