@@ -3,10 +3,11 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
 import { MAX_IMAGE_BYTES } from '@/images/limits';
+import { loadRecords } from '@/library/loadRecords';
 
 import { createImageDevice, type ImageDevice } from '../../dev/fixtures/imageDevice';
 import { createTestImage } from '../../dev/fixtures/images';
-import { buildBoard } from '../../dev/fixtures/records';
+import { buildBoard, buildCapture } from '../../dev/fixtures/records';
 
 let device: ImageDevice;
 
@@ -136,6 +137,16 @@ test('an image that is already in the library gets the chosen board and tags', a
   expect(await device.listAllCaptures()).toMatchObject([
     { title: 'first', boardIds: ['moodboard'], tagIds: [expect.any(String)] },
   ]);
+});
+
+test('saving an image again returns its original to a capture that has lost it', async () => {
+  const { ref, bytes } = await createTestImage('#ff0000');
+  await loadRecords(device.database, { capture: [buildCapture('lost', { assetRef: ref })] });
+
+  const { outcome } = await importBytes(bytes);
+
+  expect(outcome).toEqual({ kind: 'duplicate', captureId: 'lost' });
+  expect(await device.listCacheFiles()).toEqual([ref]);
 });
 
 test('a rotated photo has its upright size and an upright thumbnail', async () => {

@@ -60,7 +60,12 @@ export function createImporter(options: ImporterOptions): Importer {
     const image = await analyzeImageFile(options, path);
     if (typeof image === 'string') return { kind: 'rejected', fileName, reason: image };
     const existingImage = await findImageByAssetRef(database, image.assetRef);
-    if (existingImage) return saveDuplicate(existingImage.id, destination);
+    if (existingImage) {
+      // After a restore of the server, this file may be the only original of that capture.
+      return storeImageFile(options, { path, image }, () =>
+        saveDuplicate(existingImage.id, destination),
+      );
+    }
     const { id } = await storeImageFile(options, { path, image }, () =>
       commands.createCapture(
         { kind: 'image', title: deriveTitle(fileName), sourceUrl: null, siteDomain: null, image },
