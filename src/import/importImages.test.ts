@@ -8,6 +8,7 @@ import { loadRecords } from '@/library/loadRecords';
 import { createImageDevice, type ImageDevice } from '../../dev/fixtures/imageDevice';
 import { createTestImage } from '../../dev/fixtures/images';
 import { buildBoard, buildCapture } from '../../dev/fixtures/records';
+import { stageContent } from './stageContent';
 
 let device: ImageDevice;
 
@@ -147,6 +148,17 @@ test('saving an image again returns its original to a capture that has lost it',
 
   expect(outcome).toEqual({ kind: 'duplicate', captureId: 'lost' });
   expect(await device.listCacheFiles()).toEqual([ref]);
+});
+
+test('stopping the importer finishes the current image and refuses the rest', async () => {
+  const images = [await provideColor('#ff0000', null), await provideColor('#0000ff', null)];
+  const items = await stageContent(device.files, { images, text: null }, 'staged');
+  const refusal = device.importer.importItems(items, { boardId: null, tagNames: [] }).catch(String);
+
+  await device.importer.stop();
+
+  expect(await device.listAllCaptures()).toHaveLength(1);
+  expect(await refusal).toContain('stopped');
 });
 
 test('a rotated photo has its upright size and an upright thumbnail', async () => {

@@ -44,6 +44,7 @@ export function createImporter(options: ImporterOptions): Importer {
 
   // Two imports of the same image must not both find that it is new.
   const itemQueue = new PQueue({ concurrency: 1 });
+  let isStopped = false;
 
   async function saveDuplicate(
     captureId: string,
@@ -98,6 +99,7 @@ export function createImporter(options: ImporterOptions): Importer {
     item: ImportItem,
     destination: CaptureDestination,
   ): Promise<ImportOutcome> {
+    if (isStopped) throw new Error('The importer is stopped');
     if (item.kind === 'rejected') return item;
     return item.kind === 'image' ? importImage(item, destination) : importLink(item, destination);
   }
@@ -114,6 +116,10 @@ export function createImporter(options: ImporterOptions): Importer {
       return outcomes;
     },
     waitUntilIdle: coverFetcher.waitUntilIdle,
-    stop: coverFetcher.stop,
+    async stop() {
+      isStopped = true;
+      await itemQueue.onIdle();
+      await coverFetcher.stop();
+    },
   };
 }
