@@ -8,6 +8,8 @@ import type { ImageItem } from '@/import/items';
 import { useServices } from '@/stores/ServicesContext';
 import { createStylesHook, imageOverlayColors, radius, spacing } from '@/theme';
 
+import { usePreviewHeight } from './usePreviewHeight';
+
 const MAX_PREVIEW_COUNT = 4;
 
 /** One image whole, or the first few of several side by side. */
@@ -16,10 +18,11 @@ export function ImagePreviews({ images }: { images: readonly ImageItem[] }): Rea
   const styles = useStyles();
   const { files } = useServices();
   const isSingle = images.length === 1;
+  const height = usePreviewHeight(isSingle ? 220 : 140);
   const hiddenCount = images.length - MAX_PREVIEW_COUNT;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height }]}>
       {images.slice(0, MAX_PREVIEW_COUNT).map(({ path, fileName }, index) => (
         <View key={path} style={[styles.frame, isSingle && styles.singleFrame]}>
           <Image
@@ -47,12 +50,11 @@ const useStyles = createStylesHook((palette) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   frame: {
     flex: 1,
-    height: 140,
     overflow: 'hidden',
     borderRadius: radius.tile,
     backgroundColor: palette.surfaceRaised,
   },
-  singleFrame: { height: 220, borderRadius: radius.card },
+  singleFrame: { borderRadius: radius.card },
   wholeImage: { flex: 1, margin: spacing.md },
   overflow: {
     flex: 1,

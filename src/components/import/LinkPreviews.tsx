@@ -13,6 +13,8 @@ import { isVideoUrl } from '@/links/videoSites';
 import { getSiteDomain } from '@/links/webUrl';
 import { createStylesHook, motion, radius, spacing } from '@/theme';
 
+import { usePreviewHeight } from './usePreviewHeight';
+
 const linkClient = createLinkClient();
 
 function formatAddress(url: string): string {
@@ -22,6 +24,7 @@ function formatAddress(url: string): string {
 /** Shows the page's title and cover when they arrive. Saving does not wait for them. */
 export function LinkCard({ url }: { url: string }): ReactElement {
   const styles = useStyles();
+  const coverHeight = usePreviewHeight(180);
   const domain = getSiteDomain(new URL(url));
   const { data: page } = useQuery({
     queryKey: ['linkMetadata', url],
@@ -31,7 +34,7 @@ export function LinkCard({ url }: { url: string }): ReactElement {
 
   return (
     <View style={styles.card}>
-      <View style={styles.cover}>
+      <View style={{ height: coverHeight }}>
         <DomainPlaceholder domain={domain} />
         {page?.coverUrl && (
           <Image
@@ -73,6 +76,5 @@ const useStyles = createStylesHook((palette) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: palette.border,
   },
-  cover: { height: 180 },
   caption: { paddingHorizontal: spacing.md, paddingVertical: 10 },
 }));
