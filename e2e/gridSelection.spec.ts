@@ -124,14 +124,12 @@ for (const { name, collection, act, message, getExpected } of BULK_CASES) {
     // Undo comes first, because its toast does not wait for the server.
     await act(app);
     await getButton(getToast(app).filter({ hasText: message }), 'Undo').click();
-    await expect
-      .poll(readCaptures)
-      .toEqual(
-        originals.map((capture) => ({
-          ...capture,
-          modifiedAt: expect.not.stringContaining(capture.modifiedAt),
-        })),
-      );
+    await expect.poll(readCaptures).toEqual(
+      originals.map((capture) => ({
+        ...capture,
+        modifiedAt: expect.not.stringContaining(capture.modifiedAt),
+      })),
+    );
     await expect(getTile(app, titles[0]!)).toBeVisible();
 
     await selectTwoTiles(app);
@@ -167,7 +165,7 @@ test('dragging after a long press extends the selection', async ({ app }) => {
   await dragFinger(app, from, { ...from, x: third!.x + 20 }, { holdMs: LONG_PRESS_MS });
 
   await expect(app.getByText('3 selected')).toBeVisible();
-  await expect(getTiles(app).and(app.getByRole('checkbox', { checked: true }))).toHaveCount(3);
+  await expect(getTiles(app).getByTestId('selected-mark')).toHaveCount(3);
 });
 
 test('dragging to the bottom edge scrolls and selects to the end', async ({

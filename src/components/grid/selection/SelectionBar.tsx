@@ -18,8 +18,9 @@ import type { Selection } from './selection';
 import { useBulkActions } from './useBulkActions';
 import { useSelectAll } from './useSelectAll';
 
-/** In a narrower window, Tag moves into the menu to leave room for the count. */
-const MIN_WIDTH_FOR_TAG_BUTTON = 375;
+/** In a narrower window or with larger text, Tag moves into the menu and the count loses its word. */
+const MIN_REGULAR_WIDTH = 375;
+const MAX_REGULAR_FONT_SCALE = 1.15;
 
 interface SelectionBarProps {
   selection: Selection;
@@ -42,14 +43,10 @@ export function SelectionBar({ selection, window }: SelectionBarProps): ReactEle
   }, [isActive]);
 
   const { width, fontScale } = useWindowDimensions();
-  const hasTagButton = width >= MIN_WIDTH_FOR_TAG_BUTTON && fontScale <= 1.15;
+  const isCompact = width < MIN_REGULAR_WIDTH || fontScale > MAX_REGULAR_FONT_SCALE;
   const { move, add, favorite, tag } = actions;
-  const buttons = [move, favorite, ...(hasTagButton ? [tag] : []), actions.delete];
-  const menuActions = [
-    ...(hasTagButton ? [] : [tag]),
-    add,
-    ...(removeAction ? [removeAction] : []),
-  ];
+  const buttons = [move, favorite, ...(isCompact ? [] : [tag]), actions.delete];
+  const menuActions = [...(isCompact ? [tag] : []), add, ...(removeAction ? [removeAction] : [])];
   const menuItems: MenuItem[] = [
     { ...selectAll, icon: 'checkmark-done' },
     ...(ids.size > 0 ? menuActions : []),
@@ -67,7 +64,7 @@ export function SelectionBar({ selection, window }: SelectionBarProps): ReactEle
             <IconButton icon="close" label={t('grid.selection.end')} onPress={selection.end} />
           )}
           <Text variant="bodyStrong" aria-live="polite" numberOfLines={2} style={styles.count}>
-            {title}
+            {isCompact ? t('common.number', { value: ids.size }) : title}
           </Text>
           {buttons.map(({ icon, label, onPress }) => (
             <IconButton

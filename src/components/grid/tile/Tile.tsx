@@ -72,8 +72,7 @@ export const Tile = memo(function Tile({
   return (
     <Touchable
       testID="capture-tile"
-      role={isSelected === null ? 'button' : 'checkbox'}
-      aria-checked={isSelected ?? undefined}
+      accessibilityState={{ selected: isSelected === true }}
       aria-label={describeTile(tile, t)}
       onPress={handlePress}
       // A screen reader's long press arrives here, and not at the grid's drag gesture.

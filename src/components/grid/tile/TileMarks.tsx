@@ -39,7 +39,10 @@ export function TileMarks({ tile, height, isSelected }: TileMarksProps): ReactEl
           </View>
         )}
         {isSelected !== null && (
-          <View style={[styles.mark, isSelected ? styles.checked : styles.unchecked]}>
+          <View
+            testID={isSelected ? 'selected-mark' : undefined}
+            style={[styles.mark, isSelected ? styles.checked : styles.unchecked]}
+          >
             {isSelected && <Icon name="checkmark" size={15} color="onAccent" />}
           </View>
         )}
