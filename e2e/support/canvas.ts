@@ -13,8 +13,8 @@ export const BOARD_ID = 'studio';
 
 /** Colors that nothing else on the screen has, so that a screenshot tells where an item is. */
 const COLORS = { red: '#ff0000', green: '#00ff00', blue: '#0000ff', note: '#ffe9a8' };
-/** Shadows darken the edges of the items under them. */
-const COLOR_TOLERANCE = 56;
+/** Shadows darken the edges of an image. A note's color is too near to gray for that tolerance. */
+const TOLERANCES = { image: 56, note: 12 };
 
 export type ItemColor = keyof typeof COLORS;
 
@@ -80,11 +80,12 @@ export async function findDrawnFrame(page: Page, color: ItemColor): Promise<Fram
     .raw()
     .toBuffer({ resolveWithObject: true });
   const channels = [...Buffer.from(COLORS[color].slice(1), 'hex')];
+  const tolerance = color === 'note' ? TOLERANCES.note : TOLERANCES.image;
   let [left, top, right, bottom] = [Infinity, Infinity, -1, -1];
   for (let index = 0; index < info.width * info.height; index += 1) {
     const isMatch = channels.every(
       (value, channel) =>
-        Math.abs(data.readUInt8(index * info.channels + channel) - value) <= COLOR_TOLERANCE,
+        Math.abs(data.readUInt8(index * info.channels + channel) - value) <= tolerance,
     );
     if (!isMatch) continue;
     const x = index % info.width;
