@@ -157,3 +157,24 @@ test('an image placed on a canvas appears although another device placed and rem
   await device.engine.requestSync();
   expect((await readServerLibrary(api)).canvasItem.get(entityId)).toMatchObject({ deleted: false });
 });
+
+test('dragging an image without a stored item moves the item that another device stored', async () => {
+  const { api, device } = context;
+  const id = deriveCanvasItemId('canvas', 'a');
+  await api.pushChanges([
+    buildCreate('board', buildBoard('canvas', { type: 'canvas' })),
+    buildChange({
+      entity: 'capture',
+      entityId: 'a',
+      op: 'update',
+      payload: { addBoardIds: ['canvas'] },
+    }),
+  ]);
+  await device.engine.requestSync();
+  await device.commands.updateCanvasItem(id, { x: 900 });
+  await api.pushChanges([
+    buildCreate('canvasItem', buildCanvasItem(id, { boardId: 'canvas', captureId: 'a', x: 5 })),
+  ]);
+  await device.engine.requestSync();
+  expect((await readServerLibrary(api)).canvasItem.get(id)).toMatchObject({ x: 900 });
+});

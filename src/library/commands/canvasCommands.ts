@@ -62,15 +62,18 @@ export function createCanvasCommands(dependencies: CommandDependencies): CanvasC
       return { ...result, id };
     },
 
-    updateCanvasItem: (itemId, changes) =>
-      runCommand(dependencies, async (transaction) => {
-        const payload = canvasItemSchema.partial().parse(changes);
-        if (await findStoredItem(transaction, itemId)) {
-          return [{ entity: 'canvasItem', entityId: itemId, op: 'update', payload }];
-        }
+    async updateCanvasItem(itemId, changes) {
+      const payload = canvasItemSchema.partial().parse(changes);
+      // The server ignores the create if another device stored the item first, so it carries no edit.
+      await runCommand(dependencies, async (transaction) => {
+        if (await findStoredItem(transaction, itemId)) return [];
         const item = await findUnstoredItem(transaction, itemId);
-        return item ? [planItemCreation({ ...item, ...payload })] : [];
-      }),
+        return item ? [planItemCreation(item)] : [];
+      });
+      return runCommand(dependencies, () => [
+        { entity: 'canvasItem', entityId: itemId, op: 'update', payload },
+      ]);
+    },
 
     removeCanvasItem: (itemId) =>
       runCommand(dependencies, async (transaction) => {
