@@ -25,6 +25,12 @@ test('a write creates its directories', async () => {
   ]);
 });
 
+test('getUri matches the URI of the file at that path', () => {
+  expect(nativeFiles.getUri('library/files/digest.thumb')).toBe(
+    new File(Paths.document, 'library/files/digest.thumb').uri,
+  );
+});
+
 test('a move replaces its target', async () => {
   await nativeFiles.writeBytes('move/source', BYTES);
   await nativeFiles.writeBytes('move/target', new Uint8Array(9));

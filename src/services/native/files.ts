@@ -2,6 +2,9 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileService } from '../types';
 
+/** Ends with a slash. */
+const DOCUMENTS_URI = Paths.document.uri;
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -19,7 +22,8 @@ function isTemporaryCopy(uri: string): boolean {
 
 /** Stored in the documents directory, because the system may empty the cache directory. */
 export const nativeFiles: FileService = {
-  getUri: (path) => getFile(path).uri,
+  // Every tile calls this on each change of the cache, and a `File` is a native object.
+  getUri: (path) => DOCUMENTS_URI + encodeURI(path),
 
   async getByteSize(path) {
     const file = getFile(path);
