@@ -9,6 +9,7 @@ test.each([
   ['/a.png', 'https://example.test/a.png'],
   ['../a.png', 'https://example.test/posts/a.png'],
   ['//cdn.example.test/a.png', 'https://cdn.example.test/a.png'],
+  ['http://cdn.example.test/a.png', 'https://cdn.example.test/a.png'],
   ['/a.png?w=1&amp;h=2', 'https://example.test/a.png?w=1&h=2'],
   ['/a.png?w=1&copy=2', 'https://example.test/a.png?w=1&copy=2'],
   ['file:///a.png', null],

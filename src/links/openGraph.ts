@@ -67,6 +67,8 @@ export async function parsePageMetadata(html: string, pageUrl: string): Promise<
   const values = await collectValues(html);
   const findValues = (keys: string[]): string[] => keys.flatMap((key) => values.get(key) ?? []);
   const baseUrl = parseWebUrl(values.get('<base>') ?? '', pageUrl)?.href ?? pageUrl;
-  const coverUrls = findValues(COVER_KEYS).flatMap((url) => parseWebUrl(url, baseUrl)?.href ?? []);
-  return { title: findValues(TITLE_KEYS)[0] ?? null, coverUrl: coverUrls[0] ?? null };
+  const [coverUrl] = findValues(COVER_KEYS).flatMap((url) => parseWebUrl(url, baseUrl) ?? []);
+  // iOS blocks plain HTTP to other sites. Browsers upgrade the images of a secure page too.
+  if (coverUrl && pageUrl.startsWith('https:')) coverUrl.protocol = 'https:';
+  return { title: findValues(TITLE_KEYS)[0] ?? null, coverUrl: coverUrl?.href ?? null };
 }
