@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
@@ -8,6 +9,10 @@ import { usePalette } from '@/theme';
 export function useSyncRefresh(): RefreshControlProps {
   const palette = usePalette();
   const [refreshing, setRefreshing] = useState(false);
+  // On iOS, a spinner that is stopped while its screen is hidden stays visible on return.
+  const isFocused = useIsFocused();
+  if (refreshing && !isFocused) setRefreshing(false);
+
   return {
     refreshing,
     onRefresh() {
