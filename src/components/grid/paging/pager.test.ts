@@ -64,11 +64,11 @@ test('adding a page moves no tile', async () => {
   expect(layOut().blocks.slice(0, blocks.length)).toEqual(blocks);
 });
 
-test('trimming keeps the pages around the visible one', async () => {
+test('trimming keeps the whole pages that hold the given range', async () => {
   const { pager, getWindow, listLoadedIds } = await openPager();
   for (let count = 0; count < 8; count += 1) await pager.loadNext();
 
-  await pager.trim(4 * PAGE_SIZE);
+  await pager.trim(2 * PAGE_SIZE + 10, 6 * PAGE_SIZE);
 
   expect(listLoadedIds()).toEqual(listIds(2 * PAGE_SIZE, 7 * PAGE_SIZE));
   expect(getWindow().firstIndex).toBe(2 * PAGE_SIZE);

@@ -12,9 +12,6 @@ import {
   type TileWindow,
 } from './readWindow';
 
-/** Pages that `trim` keeps on each side of the visible one. */
-const RETAINED_PAGE_DISTANCE = 2;
-
 /** Asks the list to scroll to the result at `index`. Each request is a new object. */
 export interface ScrollRequest {
   index: number;
@@ -24,6 +21,7 @@ export interface PagerState {
   /** Null until the first query has loaded. Afterwards it stays until the next one has. */
   window: TileWindow | null;
   scrollRequest: ScrollRequest | null;
+  /** A read failed. Nothing more is loaded until the next `show`. */
   hasFailed: boolean;
 }
 
@@ -36,8 +34,8 @@ export interface Pager {
   refresh(isAtTop: () => boolean): Promise<void>;
   loadNext(): Promise<void>;
   loadPrevious(): Promise<void>;
-  /** Frees the pages that are far from the result at `index`. */
-  trim(index: number): Promise<void>;
+  /** Frees the pages that lie outside the results from `startIndex` to `lastIndex`. */
+  trim(startIndex: number, lastIndex: number): Promise<void>;
 }
 
 type Task = (state: PagerState) => Promise<Partial<PagerState>>;
@@ -73,7 +71,9 @@ export function createPager(database: Database): Pager {
     kind: keyof Pager,
     update: (window: TileWindow) => TileWindow | Promise<TileWindow>,
   ): Promise<void> {
-    return enqueueTask(kind, async ({ window }) => ({ window: window && (await update(window)) }));
+    return enqueueTask(kind, async ({ window, hasFailed }) =>
+      window && !hasFailed ? { window: await update(window) } : {},
+    );
   }
 
   return {
@@ -92,7 +92,7 @@ export function createPager(database: Database): Pager {
     loadNext: () => enqueueUpdate('loadNext', (window) => readNextPage(database, window)),
     loadPrevious: () =>
       enqueueUpdate('loadPrevious', (window) => readPreviousPage(database, window)),
-    trim: (index) =>
-      enqueueUpdate('trim', (window) => trimWindow(window, index, RETAINED_PAGE_DISTANCE)),
+    trim: (startIndex, lastIndex) =>
+      enqueueUpdate('trim', (window) => trimWindow(window, startIndex, lastIndex)),
   };
 }

@@ -132,13 +132,14 @@ function dropUnloadedTail(tiles: GridTile[], pages: TilePage[]): GridTile[] {
   return tiles.slice(0, tiles.findLastIndex(isOnLastPage) + 1);
 }
 
-/** Keeps the page that holds the result at `index`, and `distance` pages on each side of it. */
-export function trimWindow(window: TileWindow, index: number, distance: number): TileWindow {
-  let endIndex = window.firstIndex;
-  const pageIndex = window.pages.findIndex((page) => (endIndex += page.tiles.length) > index);
-  const start = Math.max(0, pageIndex - distance);
-  const pages = window.pages.slice(start, pageIndex + distance + 1);
-  if (pageIndex < 0 || pages.length === window.pages.length) return window;
-  const firstIndex = getEndIndex({ ...window, pages: window.pages.slice(0, start) });
-  return { ...window, firstIndex, pages };
+/** Keeps the pages that hold any of the results from `startIndex` to `lastIndex`. */
+export function trimWindow(window: TileWindow, startIndex: number, lastIndex: number): TileWindow {
+  const getPageStart = (pageIndex: number): number =>
+    getEndIndex({ ...window, pages: window.pages.slice(0, pageIndex) });
+  const pages = window.pages.filter(
+    (_, pageIndex) =>
+      getPageStart(pageIndex + 1) > startIndex && getPageStart(pageIndex) <= lastIndex,
+  );
+  if (!pages[0] || pages.length === window.pages.length) return window;
+  return { ...window, firstIndex: getPageStart(window.pages.indexOf(pages[0])), pages };
 }

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
@@ -120,7 +120,8 @@ export function Scrubber({ scroller, query, height }: ScrubberProps): ReactEleme
       <GestureDetector gesture={pan}>
         <Animated.View
           accessible
-          role="slider"
+          // iOS derives the adjustable trait from this prop only, not from `role`.
+          accessibilityRole="adjustable"
           aria-label={t('grid.scrubber.label')}
           aria-valuemin={0}
           aria-valuemax={Math.max(0, months.length - 1)}

@@ -10,10 +10,10 @@ import { countArrivals, getEndIndex } from '../paging/readWindow';
 import {
   findAnchorTop,
   findTile,
+  getIndexBelow,
   getProgress,
   getScrollableCount,
   getTop,
-  getTopIndex,
   isNearTop,
   measureInWindow,
   recordAnchor,
@@ -24,9 +24,11 @@ import {
 
 /** A page loads when its edge is this many viewport heights away. */
 const PRELOAD_DISTANCE = 3;
+/** Greater than `PRELOAD_DISTANCE`, so that a freed page is not loaded again at once. */
+const RETAINED_DISTANCE = 6;
 /** The time for the list to report the offset that it was sent to. */
 const SETTLE_DELAY_MS = 150;
-const IDLE_DELAY_MS = 1200;
+const IDLE_DELAY_MS = 600;
 /** Distant pages are freed once scrolling rests, or at once above this count. */
 const MAX_PAGE_COUNT = 16;
 
@@ -72,13 +74,18 @@ export function createScroller(database: Database, pager: Pager): Scroller {
     void pager.refresh(() => !viewport || isNearTop(viewport));
   }
 
+  function freeDistantPages(current: Viewport): void {
+    const top = getTop(current);
+    const distance = current.height * RETAINED_DISTANCE;
+    void pager.trim(getIndexBelow(current, top - distance), getIndexBelow(current, top + distance));
+  }
+
   function loadNearbyPages(current: Viewport): void {
     const { window, layout, height } = current;
     const top = getTop(current);
     const preloadHeight = height * PRELOAD_DISTANCE;
-    if (window.pages.length > MAX_PAGE_COUNT) {
-      void pager.trim(getTopIndex(current));
-    } else if (top + preloadHeight > layout.height && getEndIndex(window) < window.resultCount) {
+    if (window.pages.length > MAX_PAGE_COUNT) freeDistantPages(current);
+    if (top + preloadHeight > layout.height && getEndIndex(window) < window.resultCount) {
       void pager.loadNext();
     } else if (window.firstIndex >= MIN_PAGE_SIZE) {
       if (top < preloadHeight) void pager.loadPrevious();
@@ -91,7 +98,7 @@ export function createScroller(database: Database, pager: Pager): Scroller {
   function updatePosition(): void {
     if (!viewport || settleTimer || position.getState().isScrubbing) return;
     anchor = recordAnchor(viewport);
-    const topIndex = targetIndex ?? getTopIndex(viewport);
+    const topIndex = targetIndex ?? getIndexBelow(viewport, getTop(viewport));
     position.setState({ topIndex, progress: getProgress(viewport) });
     loadNearbyPages(viewport);
   }
@@ -117,9 +124,10 @@ export function createScroller(database: Database, pager: Pager): Scroller {
     targetIndex = index;
   }
 
+  /** Freeing a page above scrolls the list, so `isScrolling` outlasts it and does not flicker. */
   function handleIdle(): void {
-    position.setState({ isScrolling: false });
-    if (viewport && !position.getState().isScrubbing) void pager.trim(getTopIndex(viewport));
+    idleTimer = setTimeout(() => position.setState({ isScrolling: false }), IDLE_DELAY_MS);
+    if (viewport && !position.getState().isScrubbing) freeDistantPages(viewport);
   }
 
   return {

@@ -51,10 +51,10 @@ function listVisibleTiles(viewport: Viewport): PositionedTile[] {
   return listTilesBetween(viewport.layout, top, top + viewport.height);
 }
 
-/** Returns the index among all results of the first visible tile. */
-export function getTopIndex(viewport: Viewport): number {
-  const [topTile] = listVisibleTiles(viewport);
-  return viewport.window.firstIndex + (topTile ? viewport.layout.tiles.indexOf(topTile) : 0);
+/** Returns the index among all results of the first tile whose center is below `y`. */
+export function getIndexBelow({ window, layout }: Viewport, y: number): number {
+  const index = layout.tiles.findIndex((frame) => frame.y + frame.height / 2 >= y);
+  return window.firstIndex + (index < 0 ? layout.tiles.length - 1 : index);
 }
 
 export function findTile({ layout }: Viewport, captureId: string): PositionedTile | undefined {
