@@ -18,9 +18,9 @@ export function getSwatch(page: Page, name: string | RegExp): Locator {
   return page.getByRole('checkbox', { name, exact: true });
 }
 
-/** Finds the visible tile whose title starts with `title`. */
+/** Finds a tile by its title. The role leaves out the tiles of a tab behind the current one. */
 export function getResult(page: Page, title: string): Locator {
-  return getTiles(page).and(page.getByLabel(title));
+  return getTiles(page).and(page.getByRole('button', { name: title }));
 }
 
 /** Opens Search, enters `text` and waits for its first results. */
