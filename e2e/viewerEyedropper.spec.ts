@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { getButton, signInToLibrary } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { getResult } from './support/search';
 import { dragFinger, pinchFingers, type Point } from './support/touch';
 import {
   createColorTable,
@@ -74,6 +73,6 @@ test('a color dragged to in the viewer becomes a search', async ({ page, account
 
   await expect(getPager(page)).toBeHidden();
   await expect(page).toHaveURL(/\/search/);
-  await expect(getResult(page, 'Red')).toBeVisible();
-  await expect(getResult(page, 'Blue')).toBeHidden();
+  await expect(getButton(page, 'Red')).toBeVisible();
+  await expect(getButton(page, 'Blue')).toBeHidden();
 });

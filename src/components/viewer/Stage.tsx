@@ -30,7 +30,8 @@ export function Stage({ pager, gesture, onStep, ...pageProps }: StageProps): Rea
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS derives the adjustable trait only from this name, not from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={current.capture ? getCaptureTitle(current.capture) : t('viewer.gone.title')}
         aria-valuemin={1}
         aria-valuemax={totalCount}

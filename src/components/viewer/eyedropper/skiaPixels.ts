@@ -1,12 +1,14 @@
 import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
 
+import { readSkiaData } from '@/components/canvas/drawing/skiaFiles';
 import type { RgbaPixels } from '@/images/pixels';
+import type { FileService } from '@/services/types';
 
 const RGBA_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 /** Decodes a whole rendition once, since Skia would decode it again for each pixel that is read. */
-export async function decodePixels(uri: string): Promise<RgbaPixels> {
-  const encoded = await Skia.Data.fromURI(uri);
+export async function decodePixels(files: FileService, uri: string): Promise<RgbaPixels> {
+  const encoded = await readSkiaData(files, uri);
   const image = Skia.Image.MakeImageFromEncoded(encoded);
   if (!image) throw new Error(`Skia cannot decode ${uri}`);
   const size = { width: image.width(), height: image.height() };

@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useAssetUri } from '@/components/images/useAssetUri';
 import type { RgbaPixels } from '@/images/pixels';
+import { useServices } from '@/stores/ServicesContext';
 
 import { intersectRects, type PageImage, type Point } from '../geometry';
 import { listImageParts } from '../imageParts';
@@ -23,6 +24,7 @@ export function readSamplePoint(values: ViewerMotion, image: PageImage): Point {
 
 /** Follows the pixel under the sample point, whether the point or the image moves. */
 export function useSample(values: ViewerMotion, image: PageImage, assetRef: string): Sample {
+  const { files } = useServices();
   const pixelIndex = useUiThreadValue(() => {
     'worklet';
     const { x, y } = getPixelAt(
@@ -40,7 +42,7 @@ export function useSample(values: ViewerMotion, image: PageImage, assetRef: stri
   const { state, uri } = useAssetUri(part?.ref ?? null);
   const { data: pixels, isError } = useQuery({
     queryKey: ['pixels', uri],
-    queryFn: uri === null ? skipToken : () => decodePixels(uri),
+    queryFn: uri === null ? skipToken : () => decodePixels(files, uri),
     staleTime: Infinity,
     // A decoded rendition takes up to 64 MB.
     gcTime: 0,
