@@ -17,7 +17,7 @@ describeScreens(() => {
     await getButton(app, 'Eyedropper').click();
     await expect(app.getByTestId('sampled-color')).toBeVisible();
     const { x, y, width, height } = await getImageBox(app);
-    await app.touchscreen.tap(x + width * 0.62, y + height * 0.262);
+    await app.touchscreen.tap(x + width * 0.696, y + height * 0.262);
     await takeScreenshot('viewer-eyedropper');
 
     await getButton(app, 'Cancel').click();
