@@ -10,6 +10,7 @@ import {
 import { getAnalysisSize, type ImageSize, type RgbaPixels } from '@/images/pixels';
 
 import type { ImageDecoderService, ImageRegion } from '../types';
+import { convertDisplayP3ToSrgb, isDisplayP3Png } from './displayP3';
 
 type ManipulatorContext = ReturnType<typeof ImageManipulator.manipulate>;
 
@@ -58,7 +59,9 @@ function readPixels(pngBytes: Uint8Array, size: ImageSize): RgbaPixels {
   const data = image?.readPixels(0, 0, { ...size, ...format });
   image?.dispose();
   if (!data) throw new Error('Skia could not read the pixels of the reduced image');
-  return { ...size, data: data as Uint8Array };
+  // On a device Skia returns the stored values, and iOS keeps the gamut of photos and screenshots.
+  const bytes = data as Uint8Array;
+  return { ...size, data: isDisplayP3Png(pngBytes) ? convertDisplayP3ToSrgb(bytes) : bytes };
 }
 
 /** The system's decoders read HEIC and apply orientation; Skia only reads the small result. */
