@@ -1,4 +1,5 @@
-import { addMonths, eachMonthOfInterval } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 
 import type { Database } from '@/db/database';
 import { convertSortKeyToTime, convertTimeToSortKey } from '@/records/sortKeys';
