@@ -2,7 +2,6 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import PQueue from 'p-queue';
 
 import type { Services } from '@/services/types';
-import { loadModuleUri } from '@/session/bundledFiles';
 import {
   openAccountLibrary,
   openSampleLibrary,
@@ -11,6 +10,7 @@ import {
 } from '@/session/openLibrary';
 import { getSampleContent } from '@/session/sampleContent';
 
+import { loadModuleUri } from './bundledFiles';
 import { getCacheSettings, observeLibrary } from './libraryObservers';
 import { getReadOnlyReason, useSessionStore, type SessionState } from './sessionStore';
 
