@@ -4,8 +4,8 @@ import { getButton, getTiles, getToast, openTab } from '../support/actions';
 import { describeScreens, expect, test } from '../support/screens';
 import { getResultCount, getSearchInput, getSwatch, searchFor } from '../support/search';
 
-/** A blurhash is decoded to fewer pixels than this. */
-const MIN_THUMBNAIL_WIDTH = 100;
+/** The browser draws a blurhash 320 pixels wide, and a thumbnail is wider. */
+const MIN_THUMBNAIL_WIDTH = 321;
 
 /** Waits until the results on screen show their thumbnails instead of their blur. */
 async function waitForThumbnails(page: Page): Promise<void> {
