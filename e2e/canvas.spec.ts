@@ -229,6 +229,20 @@ test.describe('tablet', () => {
     expect((await readItem(account, 'note'))?.h).toBeGreaterThan(note.h);
   });
 
+  test('sending the app to the background saves a new title', async ({ page, account }) => {
+    await editBoard(page, account);
+    await getButton(page, 'Add title').click();
+    await page.getByRole('textbox', { name: 'Title' }).fill('Spring');
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+
+    await expect
+      .poll(() => account.listRecords('canvasItem'))
+      .toContainEqual(expect.objectContaining({ kind: 'title', text: 'Spring' }));
+  });
+
   test('text typed into a note that another device removes is kept', async ({ page, account }) => {
     await createCanvasItem(account, 'note', { kind: 'note', text: 'Idea', x: 300, y: 360 });
     await editBoard(page, account);

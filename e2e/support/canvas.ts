@@ -16,10 +16,10 @@ const COLORS = { red: '#ff0000', green: '#00ff00', blue: '#0000ff', note: '#ffe9
 /** Shadows darken the edges of an image. A note's color is too near to gray for that tolerance. */
 const TOLERANCES = { image: 56, note: 12 };
 
-export type ItemColor = keyof typeof COLORS;
+type ItemColor = keyof typeof COLORS;
 
 /** By item id. The board fits a tablet at its actual size, so one dp is one board unit there. */
-export const IMAGE_FRAMES = {
+const IMAGE_FRAMES = {
   red: { x: 0, y: 0, w: 400, h: 300 },
   blue: { x: 500, y: 0, w: 300, h: 300 },
   green: { x: 0, y: 400, w: 200, h: 200 },

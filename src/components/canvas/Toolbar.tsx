@@ -35,7 +35,13 @@ export function ToolbarButton({ icon, text, ...props }: ToolbarButtonProps): Rea
 }
 
 const useStyles = createStylesHook((palette) => ({
-  bar: { width: 'auto', maxWidth: '100%' },
+  bar: {
+    width: 'auto',
+    maxWidth: '100%',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+  },
   divider: {
     width: StyleSheet.hairlineWidth,
     height: 24,
