@@ -72,6 +72,17 @@ export function describeFeed(context: ContractContext): void {
       });
     });
 
+    test('a token gets 410 when a restore undid the edit for which its page skipped a record', async () => {
+      const { api, backend } = context;
+      const { token: firstToken } = await api.pullChanges({ token: null });
+      await api.pushChanges([createLink('skipped', 1), createLink('delivered', 2)]);
+      const backup = await backend.createBackup();
+      await api.pushChanges([deleteCapture('skipped')]);
+      const { token } = await api.pullChanges({ token: firstToken, limit: 1 });
+      await backend.restoreBackup(backup);
+      await expect(api.pullChanges({ token })).rejects.toMatchObject({ status: 410 });
+    });
+
     test('deleted captures are listed newest first', async () => {
       const { api } = context;
       await api.pushChanges([

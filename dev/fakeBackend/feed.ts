@@ -12,6 +12,8 @@ type Rank = [number, number, number];
 
 interface Position {
   sequence: number;
+  /** The log's last position when the page was read, and its random value. */
+  head: number;
   nonce: string | undefined;
   /** Set during a first sync: the last delivered of the records at or before `sequence`. */
   rank?: Rank;
@@ -27,9 +29,10 @@ function compareRanks(first: Rank, second: Rank): number {
 }
 
 function parseToken({ log }: FakeLibrary, token: string | undefined): Position {
-  if (!token) return { sequence: log.length - 1, nonce: log.at(-1), rank: [-1, 0, 0] };
+  const head = log.length - 1;
+  if (!token) return { sequence: head, head, nonce: log[head], rank: [-1, 0, 0] };
   const position = parseJsonOrNull(Buffer.from(token, 'base64url').toString()) as Position | null;
-  if (position?.nonce && log[position.sequence] === position.nonce) return position;
+  if (position?.nonce && log[position.head] === position.nonce) return position;
   throw new HttpError(410, 'token_expired', 'token does not name an entry of the change log.');
 }
 
@@ -52,10 +55,10 @@ export function readFeedPage(
   const remainingCount = olderRecords.length + newerRecords.length - page.length;
 
   const last = page.at(-1);
-  const nextSequence = Math.max(sequence, last?.sequence ?? 0);
   const position: Position = {
-    sequence: nextSequence,
-    nonce: library.log[nextSequence],
+    sequence: Math.max(sequence, last?.sequence ?? 0),
+    head: library.log.length - 1,
+    nonce: library.log.at(-1),
     rank: last && page.length < olderRecords.length ? getRank(last) : undefined,
   };
   return {

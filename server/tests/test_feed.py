@@ -82,7 +82,7 @@ def test_page_of_large_records_ends_early_without_losing_any(device, monkeypatch
     assert [len(page["changes"]) for page in device.pull_pages()] == [2, 1]
 
 
-@pytest.mark.parametrize("token", ["nonsense", "1_1", "99_1", "9" * 40 + "_1", "0_0_1"])
+@pytest.mark.parametrize("token", ["nonsense", "1_1_1", "99_1_1", "9" * 40 + "_1_1", "0_0_0_1"])
 def test_unusable_token_gets_410(device, token):
     push_captures(device, 2)
     response = device.get("/changes", params={"token": token})

@@ -2,7 +2,8 @@
 
 A first sync fixes the log's head as its position and pages through the records last changed at or
 before it, in display order. A record that changes meanwhile moves past that position, where the
-log order picks it up. A token thus never covers a record newer than the log entry that it names.
+log order picks it up. A page thus skips the records that have moved ahead, and a restore can move
+them back. So a token names the log's head as well as its position, and needs that head to be valid.
 """
 
 import re
@@ -19,7 +20,7 @@ from tearsheet.errors import ApiError
 
 MAX_PAGE_BYTE_COUNT = 16 * 1024 * 1024
 FETCH_ROW_COUNT = 50
-TOKEN_PATTERN = re.compile(r"[0-9]{1,18}_[0-9]{1,18}(?:(?:_-?[0-9]{1,18}){4})?")
+TOKEN_PATTERN = re.compile(r"[0-9]{1,18}(?:_[0-9]{1,18}){2}(?:(?:_-?[0-9]{1,18}){4})?")
 DISPLAY_ORDER = (Record.feed_group, Record.sort_key, Record.sequence)
 BEFORE_FIRST_RECORD = (-1, 0, 0)
 
@@ -51,15 +52,16 @@ def read_page(account_id: str, token: str | None, limit: int) -> FeedPage:
 def parse_token(account_id: str, token: str) -> list[int]:
     """Return the position and, during a first sync, the undelivered count and the cursor."""
     if TOKEN_PATTERN.fullmatch(token):
-        position, nonce, *progress = map(int, token.split("_"))
-        if log.find_nonce(account_id, position) == nonce:
+        head, nonce, position, *progress = map(int, token.split("_"))
+        if log.find_nonce(account_id, head) == nonce:
             return [position, *progress]
     message = "token does not name an entry of this account's change log. Sync from the start."
     raise ApiError(410, "token_expired", message)
 
 
 def format_token(account_id: str, position: int, *progress: int) -> str:
-    return "_".join(map(str, (position, log.find_nonce(account_id, position), *progress)))
+    head = log.get_head(account_id)
+    return "_".join(map(str, (head, log.find_nonce(account_id, head), position, *progress)))
 
 
 def read_first_sync(
