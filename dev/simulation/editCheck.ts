@@ -67,6 +67,12 @@ function isNewer(entry: LedgerEntry, other: LedgerEntry): boolean {
   return entry.order > other.order || entry.change.modifiedAt >= other.effectiveTime;
 }
 
+/** A tie counts in one direction only, so that two lost edits cannot excuse each other. */
+function isLater(entry: LedgerEntry, other: LedgerEntry): boolean {
+  if (entry.effectiveTime !== other.effectiveTime) return entry.effectiveTime > other.effectiveTime;
+  return entry.order > other.order || entry.isReported;
+}
+
 /** Neither a restore nor a recovery may undo a user's applied update or deletion unreported. */
 function mustSurviveRestore({ change, isApplied }: LedgerEntry): boolean {
   return isApplied && isDeviceChange(change) && change.op !== 'create' && !isDerivedEdit(change);
@@ -116,6 +122,8 @@ export function findLostEdits(ledger: Ledger, library: ServerLibrary): string[] 
         entry.isRolledBack && (wasDeleted || change.op !== 'create' || !isDeviceChange(change));
       return isExcused ? null : 'the record is missing';
     }
+    // A restored tag whose name another tag holds is relinked, like a new one.
+    if (change.entity === 'tag' && !entry.isApplied && entry.isAcknowledged) return null;
     if (entry.isRolledBack && !mustSurviveRestore(entry)) return null;
 
     const finalFields = flattenFields(record, tagNames);
@@ -127,18 +135,16 @@ export function findLostEdits(ledger: Ledger, library: ServerLibrary): string[] 
         (other) => isNewer(other, entry) || formatRecordKey(other.change) !== key,
       );
       // The edit that superseded this one may itself have been undone, and is checked on its own.
-      const wasSuperseded =
-        ledger.isAfterRestore &&
-        entries.some(
-          (other) =>
-            other !== entry &&
-            other.isApplied &&
-            !other.change.isRecovery &&
-            other.change.op !== 'create' &&
-            other.effectiveTime >= entry.effectiveTime &&
-            formatRecordKey(other.change) === key &&
-            getWrittenFields(other.change, tagNames).has(field),
-        );
+      const wasSuperseded = entries.some(
+        (other) =>
+          other !== entry &&
+          other.isApplied &&
+          !other.change.isRecovery &&
+          other.change.op !== 'create' &&
+          isLater(other, entry) &&
+          formatRecordKey(other.change) === key &&
+          getWrittenFields(other.change, tagNames).has(field),
+      );
       if (!isSuperseded && !wasSuperseded) return `${field} is ${finalValue}`;
     }
     return null;

@@ -1,4 +1,4 @@
-import { deriveCanvasItemId } from '@/library/derivedIds';
+import { deriveCanvasItemId, deriveTagId } from '@/library/derivedIds';
 import { listTags } from '@/library/queries/facets';
 import { listPendingAssetRefs } from '@/records/edits';
 
@@ -177,4 +177,18 @@ test('dragging an image without a stored item moves the item that another device
   ]);
   await device.engine.requestSync();
   expect((await readServerLibrary(api)).canvasItem.get(id)).toMatchObject({ x: 900 });
+});
+
+test('a deleted tag that is added again is relinked when another id has taken its name', async () => {
+  const { api, device } = context;
+  await device.commands.addTags(['a'], ['Type']);
+  await device.engine.requestSync();
+  await api.pushChanges([
+    buildChange({ entity: 'tag', entityId: deriveTagId('Type'), op: 'delete' }),
+  ]);
+  await device.engine.requestSync();
+  await device.commands.addTags(['b'], ['Type']);
+  await api.pushChanges([buildCreate('tag', buildTag('desktop-tag', { name: 'type' }))]);
+  await device.engine.requestSync();
+  expect(await context.getServerCapture('b')).toMatchObject({ tagIds: ['desktop-tag'] });
 });

@@ -71,7 +71,8 @@ export function takeBatch(queue: readonly LocalChange[]): LocalChange[] {
       dependsOnAny(change, createdKeys);
     if (batch.length > 0 && needsOwnBatch) break;
     batch.push(change);
-    if (change.op === 'create') createdKeys.add(formatRecordKey(change));
+    // A restored tag may be relinked like a new one.
+    if (change.op === 'create' || change.entity === 'tag') createdKeys.add(formatRecordKey(change));
   }
   return batch;
 }

@@ -62,10 +62,9 @@ export function rejectChange(
   };
 }
 
-/** The server answers a tag whose name it holds under another id with that tag. */
+/** The server answers a new or restored tag whose name it holds under another id with that tag. */
 function getDuplicateTagId({ entity, change, record }: Outcome): string | null {
-  const isTagCreate = entity === 'tag' && change.op === 'create';
-  return isTagCreate && record && record.id !== change.entityId ? record.id : null;
+  return entity === 'tag' && record && record.id !== change.entityId ? record.id : null;
 }
 
 /** A conflict loses nothing when the newer record already has the change's effect. */
