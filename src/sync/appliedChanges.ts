@@ -20,7 +20,7 @@ async function selectAppliedChanges(
   limit = -1,
 ): Promise<LocalChange[]> {
   const rows = await reader.query<{ body: string }>(
-    `SELECT body FROM applied_changes WHERE ${condition} ORDER BY modified_at, rowid LIMIT ?`,
+    `SELECT body FROM applied_changes WHERE ${condition} ORDER BY rowid LIMIT ?`,
     [...parameters, limit],
   );
   return rows.map(({ body }) => JSON.parse(body) as LocalChange);
@@ -39,7 +39,7 @@ function readAppliedChanges(
 }
 
 export function readOverwrittenChanges(reader: SqlReader, limit: number): Promise<LocalChange[]> {
-  return selectAppliedChanges(reader, 'is_overwritten', [], limit);
+  return selectAppliedChanges(reader, 'is_overwritten = 1', [], limit);
 }
 
 export async function setOverwritten(
@@ -65,11 +65,15 @@ export async function deleteAppliedChanges(
   );
 }
 
-export async function deleteExpiredAppliedChanges(
+/** Starts the retention period of the new applied changes, and deletes those past it. */
+export async function expireAppliedChanges(
   transaction: Transaction,
   serverTime: string,
 ): Promise<void> {
-  await transaction.query('DELETE FROM applied_changes WHERE modified_at < ?', [
+  await transaction.query('UPDATE applied_changes SET applied_at = ? WHERE applied_at IS NULL', [
+    serverTime,
+  ]);
+  await transaction.query('DELETE FROM applied_changes WHERE applied_at < ?', [
     new Date(Date.parse(serverTime) - RETENTION_MS).toISOString(),
   ]);
 }
@@ -95,8 +99,8 @@ export async function keepAppliedChanges(
     storedChanges.filter((stored) => !changes.some(({ id }) => id === stored.id)),
   );
   await transaction.query(
-    `INSERT INTO applied_changes (id, entity, entity_id, modified_at, body)
-     SELECT value ->> 'id', ?, value ->> 'entityId', value ->> 'modifiedAt', value
+    `INSERT INTO applied_changes (id, entity, entity_id, body)
+     SELECT value ->> 'id', ?, value ->> 'entityId', value
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET body = excluded.body`,
     [entity, JSON.stringify(changes)],

@@ -1,5 +1,6 @@
 import { getCapture, setUpSyncTest } from '../../dev/fixtures/syncTest';
 import type { TestDevice } from '../../dev/fixtures/testDevice';
+import { expireAppliedChanges } from './appliedChanges';
 import { listChanges } from './changeLists';
 
 const DAY_MS = 86_400_000;
@@ -106,17 +107,17 @@ test('a lost deletion is repeated after the capture has left the device', async 
   expect(await context.getServerCapture('a')).toMatchObject({ deleted: true });
 });
 
-test('an applied edit is kept for 30 days', async () => {
+test('an edit is kept for 30 days after it was applied, however old it was then', async () => {
   const { device } = context;
-  for (const [id, ageInDays] of [
-    ['a', 31],
-    ['b', 29],
-  ] as const) {
-    device.clockSkewMs = -ageInDays * DAY_MS;
-    await device.commands.setFavorite([id], true);
-  }
-  await device.engine.requestSync();
-  expect(await device.database.query('SELECT entity_id FROM applied_changes')).toEqual([
-    { entity_id: 'b' },
-  ]);
+  const countRowsAfter = (dayCount: number) =>
+    device.database.transact(async (transaction) => {
+      await expireAppliedChanges(
+        transaction,
+        new Date(Date.now() + dayCount * DAY_MS).toISOString(),
+      );
+      return (await transaction.query('SELECT 1 FROM applied_changes')).length;
+    });
+  device.clockSkewMs = -40 * DAY_MS;
+  await renameAndSync(device, 'Made offline');
+  expect([await countRowsAfter(29), await countRowsAfter(31)]).toEqual([1, 0]);
 });

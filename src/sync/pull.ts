@@ -2,7 +2,7 @@ import { ApiError, isRefusal } from '@/api/errors';
 import type { ChangePage } from '@/api/responses';
 import type { SqlReader, Transaction } from '@/db/database';
 
-import { deleteExpiredAppliedChanges } from './appliedChanges';
+import { expireAppliedChanges } from './appliedChanges';
 import { writeFeedEntries } from './feedEntries';
 import { beginRecovery } from './recovery';
 import type { SyncContext } from './types';
@@ -44,7 +44,7 @@ export async function canPushChanges(reader: SqlReader): Promise<boolean> {
 /** Returns how many records of the page were unreadable. */
 async function writePage(transaction: Transaction, page: ReceivedPage): Promise<number> {
   const unreadableCount = await writeFeedEntries(transaction, page.changes);
-  if (!page.hasMore) await deleteExpiredAppliedChanges(transaction, page.serverTime);
+  if (!page.hasMore) await expireAppliedChanges(transaction, page.serverTime);
   await transaction.query(
     `UPDATE sync_state SET change_token = ?1, clock_offset_ms = ?2,
        library_found = library_found OR ?3 > 0, remaining_count = ?4,

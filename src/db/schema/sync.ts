@@ -24,13 +24,13 @@ export const SYNC_SCHEMA = `
     id TEXT PRIMARY KEY,
     entity TEXT NOT NULL,
     entity_id TEXT NOT NULL,
-    modified_at TEXT NOT NULL,
     body TEXT NOT NULL,
+    applied_at TEXT, -- The server's time at the next pull, since the device's clock may be wrong.
     is_overwritten INTEGER NOT NULL DEFAULT 0 -- The feed delivered the record without its effect.
   );
   CREATE INDEX applied_changes_by_record ON applied_changes (entity, entity_id);
-  CREATE INDEX applied_changes_by_time ON applied_changes (modified_at);
-  CREATE INDEX overwritten_changes ON applied_changes (modified_at) WHERE is_overwritten;
+  CREATE INDEX applied_changes_by_time ON applied_changes (applied_at);
+  CREATE INDEX applied_changes_by_state ON applied_changes (is_overwritten);
 
   -- The last server record behind each visible record that has queued or failed changes.
   CREATE TABLE server_records (
