@@ -63,7 +63,13 @@ export function SelectionBar({ selection, window }: SelectionBarProps): ReactEle
           ) : (
             <IconButton icon="close" label={t('grid.selection.end')} onPress={selection.end} />
           )}
-          <Text variant="bodyStrong" aria-live="polite" numberOfLines={2} style={styles.count}>
+          <Text
+            variant="bodyStrong"
+            aria-live="polite"
+            aria-label={isCompact ? title : undefined}
+            numberOfLines={2}
+            style={styles.count}
+          >
             {isCompact ? t('common.number', { value: ids.size }) : title}
           </Text>
           {buttons.map(({ icon, label, onPress }) => (
