@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Thumbnail } from '@/components/images/Thumbnail';
-import { IconTile, LEADING_TILE_RADIUS, LEADING_TILE_SIZE } from '@/components/ui/IconTile';
+import { IconTile } from '@/components/ui/IconTile';
+import { LEADING_TILE_RADIUS, LEADING_TILE_SIZE } from '@/components/ui/LeadingTile';
 import { Row, type RowProps } from '@/components/ui/Row';
 import type { BoardSummary } from '@/library/queries/boards';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { LEADING_TILE_RADIUS, LEADING_TILE_SIZE } from '@/components/ui/IconTile';
+import { LeadingTile } from '@/components/ui/LeadingTile';
 import { Text } from '@/components/ui/Text';
 import { useDisclosure } from '@/components/ui/useDisclosure';
-import { createStylesHook, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { DesktopInstructionsSheet } from './DesktopInstructionsSheet';
 
@@ -14,17 +14,16 @@ const STEPS = ['install', 'sync', 'account'] as const;
 
 export function SetupSteps(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const instructions = useDisclosure();
   return (
     <View style={styles.steps}>
       {STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
-          <View style={styles.number}>
+          <LeadingTile>
             <Text variant="mono" color="accent" allowFontScaling={false}>
               {index + 1}
             </Text>
-          </View>
+          </LeadingTile>
           <View style={styles.texts}>
             <Text variant="bodyStrong">{t(`setup.steps.${step}.title`)}</Text>
             <Text variant="label" color="textMuted">
@@ -48,17 +47,9 @@ export function SetupSteps(): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((palette) => ({
+const styles = StyleSheet.create({
   steps: { gap: spacing.md },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  number: {
-    width: LEADING_TILE_SIZE,
-    height: LEADING_TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: LEADING_TILE_RADIUS,
-    backgroundColor: palette.surfaceRaised,
-  },
   texts: { flex: 1 },
   how: { marginLeft: -spacing.md, marginVertical: -spacing.xs },
-}));
+});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { imageOverlayColors, monogramColors } from '@/theme';
 
-import { LEADING_TILE_RADIUS, LEADING_TILE_SIZE } from './IconTile';
+import { LeadingTile } from './LeadingTile';
 import { Text } from './Text';
 
 /** Returns the same color for `name` on every device. */
@@ -15,21 +15,14 @@ export function getMonogramColor(name: string): string {
 /** Stands for a site without a request for its favicon. */
 export function Monogram({ name }: { name: string }): ReactElement {
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: getMonogramColor(name) }]}>
+    <LeadingTile aria-hidden style={{ backgroundColor: getMonogramColor(name) }}>
       <Text variant="bodyStrong" allowFontScaling={false} style={styles.letter}>
         {[...name][0]?.toUpperCase()}
       </Text>
-    </View>
+    </LeadingTile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    width: LEADING_TILE_SIZE,
-    height: LEADING_TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: LEADING_TILE_RADIUS,
-  },
   letter: { color: imageOverlayColors.foreground },
 });
