@@ -12,6 +12,7 @@ const LAYERS = [
   ['records', 'links', 'canvas'],
   ['search', 'images'],
   ['db', 'api', 'services', 'theme', 'i18n'],
+  ['utils'],
 ];
 const REACT_DIRECTORIES = [
   'app',

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import type { Point } from '@/utils/geometry';
+
 import { getButton, signInToLibrary } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { dragFinger, pinchFingers, type Point } from './support/touch';
+import { dragFinger, pinchFingers } from './support/touch';
 import {
   createColorTable,
   getImageBox,

@@ -2,7 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { CanvasItem } from '@/api/records';
-import type { Frame, Point } from '@/canvas/geometry';
+import type { Frame } from '@/canvas/geometry';
+import type { Point } from '@/utils/geometry';
 
 import { buildBoard, buildCanvasItem } from '../../dev/fixtures/records';
 import { getButton, getHomeEntry, signInToLibrary } from './actions';

@@ -1,9 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/utils/geometry';
 
 interface GestureOptions {
   /** How long the fingers rest before they move. */

@@ -4,18 +4,12 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { Capture } from '@/api/records';
+import type { Rect } from '@/utils/geometry';
 
 import { buildCapture } from '../../dev/fixtures/records';
 import { getButton, getHomeEntry, getTiles, signInToLibrary } from './actions';
 import type { ServerAccount } from './serverAccount';
 import { dragFinger } from './touch';
-
-interface Box {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
 
 export async function findCapture(account: ServerAccount, title: string): Promise<Capture> {
   const capture = (await account.listRecords('capture')).find((entry) => entry.title === title);
@@ -79,10 +73,10 @@ export function getPager(page: Page): Locator {
 }
 
 /** Returns the frame of the current image once it has stopped moving. */
-export async function getImageBox(page: Page): Promise<Box> {
+export async function getImageBox(page: Page): Promise<Rect> {
   const image = await page.getByTestId('viewer-image').elementHandle();
   await image?.waitForElementState('stable');
-  return (await image?.boundingBox()) as Box;
+  return (await image?.boundingBox()) as Rect;
 }
 
 async function waitForViewer(page: Page): Promise<void> {
@@ -96,11 +90,11 @@ export async function openCapture(page: Page, capture: Capture, text = ''): Prom
 }
 
 /** Opens the first tile of a collection of the home, and returns the tile's frame. */
-export async function openFirstTile(page: Page, collectionName: string): Promise<Box> {
+export async function openFirstTile(page: Page, collectionName: string): Promise<Rect> {
   await getHomeEntry(page, collectionName).click();
   const tile = getTiles(page).first();
   await tile.hover();
-  const box = (await tile.boundingBox()) as Box;
+  const box = (await tile.boundingBox()) as Rect;
   await tile.click();
   await waitForViewer(page);
   return box;

@@ -1,4 +1,7 @@
-import { getCenter, type Frame, type Point } from './geometry';
+import { clamp } from '@/utils/clamp';
+import type { Point } from '@/utils/geometry';
+
+import { getCenter, type Frame } from './geometry';
 
 /** A board point `p` is on the screen at `p * scale + (x, y)`. */
 export interface Camera extends Point {
@@ -45,7 +48,7 @@ export function zoomCamera(
 ): Camera {
   'worklet';
   const minScale = Math.min(MIN_SCALE, fitScale / 2, camera.scale);
-  const scale = Math.min(MAX_SCALE, Math.max(minScale, camera.scale * factor));
+  const scale = clamp(camera.scale * factor, minScale, MAX_SCALE);
   const anchor = toBoardPoint(camera, focalPoint);
   return { x: focalPoint.x - anchor.x * scale, y: focalPoint.y - anchor.y * scale, scale };
 }
@@ -78,8 +81,8 @@ export function panCamera(camera: Camera, delta: Point, bounds: Frame | null, ar
   'worklet';
   const { x, y } = getPanRange(camera, bounds, area);
   return {
-    x: Math.min(x[1], Math.max(x[0], camera.x + delta.x)),
-    y: Math.min(y[1], Math.max(y[0], camera.y + delta.y)),
+    x: clamp(camera.x + delta.x, x[0], x[1]),
+    y: clamp(camera.y + delta.y, y[0], y[1]),
     scale: camera.scale,
   };
 }
@@ -113,6 +116,6 @@ const MIN_TYPING_SCALE = 0.8;
  */
 export function getTypingCamera(camera: Camera, frame: Frame, area: Frame): Camera {
   // A native text input is rasterized at its own size, so enlarging it would blur the text.
-  const scale = Math.min(1, Math.max(MIN_TYPING_SCALE, camera.scale));
+  const scale = clamp(camera.scale, MIN_TYPING_SCALE, 1);
   return getRevealCamera(camera, { ...frame, h: Math.min(frame.h, area.h) }, area, scale);
 }

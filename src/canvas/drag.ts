@@ -1,5 +1,7 @@
+import type { Point } from '@/utils/geometry';
+
 import { toBoardFrame, type Camera } from './camera';
-import { areOverlapping, type Frame, type ItemFrame, type Point } from './geometry';
+import { areOverlapping, type Frame, type ItemFrame } from './geometry';
 import { findSnapOffset, getLines } from './guides';
 import { findItemAt, isOnResizeHandle } from './hitTesting';
 

@@ -1,11 +1,7 @@
 // Gestures call these functions on the UI thread. A worklet captures what it calls when it is
 // defined, so in this directory each worklet comes after those that it uses.
 import type { CanvasItem } from '@/api/records';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/utils/geometry';
 
 /** In board units, except where a name says that it is an area of the screen, in dp. */
 export type Frame = Pick<CanvasItem, 'x' | 'y' | 'w' | 'h'>;

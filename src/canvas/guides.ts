@@ -1,4 +1,6 @@
-import { getBounds, type Frame, type Point } from './geometry';
+import type { Point } from '@/utils/geometry';
+
+import { getBounds, type Frame } from './geometry';
 
 export type Axis = 'x' | 'y';
 

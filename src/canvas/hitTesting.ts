@@ -1,5 +1,7 @@
+import type { Point } from '@/utils/geometry';
+
 import { toBoardPoint, toScreenArea, type Camera } from './camera';
-import { containsPoint, inflateFrame, type Frame, type Point } from './geometry';
+import { containsPoint, inflateFrame, type Frame } from './geometry';
 
 /** In dp. A touch this near to an item hits it, unless it is directly on another. */
 const TOUCH_SLOP = 8;

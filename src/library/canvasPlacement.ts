@@ -2,6 +2,7 @@ import type { CanvasItem, Capture } from '@/api/records';
 import type { Frame } from '@/canvas/geometry';
 import type { ImageSize } from '@/images/pixels';
 import { getThumbCropHeight } from '@/images/renditions';
+import { clamp } from '@/utils/clamp';
 
 import { deriveCanvasItemId } from './derivedIds';
 
@@ -32,7 +33,7 @@ export function createFrameAllocator(
   const left = occupiedFrames.reduce((minimum, { x }) => Math.min(minimum, x), firstX);
   const top = occupiedFrames.reduce((minimum, { y }) => Math.min(minimum, y), firstY);
   const squareColumnCount = Math.ceil(Math.sqrt(occupiedFrames.length + newImageCount));
-  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(MIN_COLUMN_COUNT, squareColumnCount));
+  const columnCount = clamp(squareColumnCount, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT);
   const getColumnX = (columnIndex: number): number => left + columnIndex * (ITEM_WIDTH + GAP);
 
   const freeYs = Array.from({ length: columnCount }, (_, columnIndex) => {

@@ -1,5 +1,7 @@
 import { Parser } from 'htmlparser2';
 
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+
 import { parseWebUrl } from './webUrl';
 
 export interface PageMetadata {
@@ -55,7 +57,7 @@ async function collectValues(html: string): Promise<Map<string, string>> {
   });
 
   for (let offset = 0; offset < html.length; offset += CHUNK_LENGTH) {
-    if (offset > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (offset > 0) await yieldToEventLoop();
     parser.write(html.slice(offset, offset + CHUNK_LENGTH));
     if (values.has('og:title') && values.has('og:image')) break;
   }

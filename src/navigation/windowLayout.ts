@@ -1,7 +1,4 @@
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/utils/geometry';
 
 /** The shorter side, in dp, from which a window or screen counts as a tablet's. */
 const TABLET_MIN_SIDE = 600;

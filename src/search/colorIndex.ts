@@ -1,4 +1,5 @@
 import { convertRgbToLab, type Lab } from '@/images/lab';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import { getCell, listCellsWithin } from './colorCells';
 import type { PaletteLogEntry } from './paletteLog';
@@ -89,7 +90,7 @@ export class ColorIndex {
       taskColorCount += cell.colorCount;
       if (taskColorCount < COLORS_PER_TASK) continue;
       taskColorCount = 0;
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
     }
     for (const slot of this.supersededSlots) scores[slot] = 0;
   }

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Board } from '@/api/records';
 import { toItemFrame } from '@/canvas/geometry';
-import type { Size } from '@/components/grid/useMeasuredSize';
 import { Button } from '@/components/ui/Button';
+import type { Size } from '@/utils/geometry';
 
 import { CanvasHeader } from './CanvasHeader';
 import { CanvasSurface } from './CanvasSurface';

@@ -4,10 +4,10 @@ import { useSharedValue, withTiming, type SharedValue } from 'react-native-reani
 import { getFitCamera, getRevealCamera, zoomCamera, type Camera } from '@/canvas/camera';
 import { getBounds, getCenter, type Frame } from '@/canvas/geometry';
 import { BOTTOM_BAR_CLEARANCE } from '@/components/grid/BottomBar';
-import type { Size } from '@/components/grid/useMeasuredSize';
 import { useContentInsets } from '@/navigation/useContentInsets';
 import { useWindowLayout } from '@/navigation/useWindowLayout';
 import { layout, motion, spacing } from '@/theme';
+import type { Size } from '@/utils/geometry';
 
 import { CANVAS_HEADER_HEIGHT } from './CanvasHeader';
 

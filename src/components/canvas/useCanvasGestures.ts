@@ -8,8 +8,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { getDoubleTapCamera, getPanRange, panCamera, zoomCamera } from '@/canvas/camera';
 import { applyDrag, startDrag } from '@/canvas/drag';
-import { getBounds, getCenter, type ItemFrame, type Point } from '@/canvas/geometry';
+import { getBounds, getCenter, type ItemFrame } from '@/canvas/geometry';
 import { findItemAt } from '@/canvas/hitTesting';
+import type { Point } from '@/utils/geometry';
 
 import { animateCamera, readCamera, setCamera, type CanvasView } from './canvasView';
 import type { DragValues } from './useDragValues';

@@ -1,7 +1,7 @@
-import type { Frame } from './layout/masonry';
+import type { Rect } from '@/utils/geometry';
 
 export interface GridHandle {
-  measureTile(captureId: string): Promise<Frame | null>;
+  measureTile(captureId: string): Promise<Rect | null>;
   revealCapture(captureId: string): Promise<void>;
 }
 
@@ -17,7 +17,7 @@ export function deactivateGrid(grid: GridHandle): void {
 }
 
 /** Returns the frame of a capture's tile in the window, or null when it is not on screen. */
-export async function measureTile(captureId: string): Promise<Frame | null> {
+export async function measureTile(captureId: string): Promise<Rect | null> {
   return (await activeGrid?.measureTile(captureId)) ?? null;
 }
 

@@ -2,8 +2,9 @@ import { useContentInsets } from '@/navigation/useContentInsets';
 import { useWindowLayout } from '@/navigation/useWindowLayout';
 import { setPreferences, usePreferencesStore } from '@/stores/preferencesStore';
 import { layout, spacing } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
-import { clamp, getColumnRange, type ColumnRange } from './layout/columns';
+import { getColumnRange, type ColumnRange } from './layout/columns';
 
 export interface Columns {
   /** The distances from the sides of the grid to its tiles. */

@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/utils/geometry';
 
 /** Returns a view's size and its `onLayout`. A view that is hidden keeps the size that it had. */
 export function useMeasuredSize(): [Size, (event: LayoutChangeEvent) => void] {

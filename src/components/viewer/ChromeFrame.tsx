@@ -4,8 +4,9 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-n
 
 import { motion, spacing } from '@/theme';
 import { viewerColors } from '@/theme/viewerColors';
+import { clamp } from '@/utils/clamp';
 
-import { clamp, type PageImage } from './geometry';
+import type { PageImage } from './geometry';
 import { TOP_BAR_HEIGHT, type ViewerLayout } from './useViewerLayout';
 import { readImageRect, type ViewerMotion } from './viewerMotion';
 

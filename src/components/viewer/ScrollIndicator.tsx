@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { imageOverlayColors, radius, spacing } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
-import { clamp, type PageImage } from './geometry';
+import type { PageImage } from './geometry';
 import { readImageRect, type ViewerMotion } from './viewerMotion';
 
 const THUMB_WIDTH = 6;

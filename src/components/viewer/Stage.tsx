@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { LineBox } from '@/search/textMatch';
+import type { Rect } from '@/utils/geometry';
 
 import { getCaptureTitle } from './captureTitle';
-import { isTallImage, type Rect } from './geometry';
+import { isTallImage } from './geometry';
 import { ScrollIndicator } from './ScrollIndicator';
 import type { Pager } from './usePager';
 import type { ViewerMotion } from './viewerMotion';

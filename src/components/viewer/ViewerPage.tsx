@@ -5,8 +5,10 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import { LineOutlines } from '@/components/images/LineOutlines';
 import type { LineBox } from '@/search/textMatch';
 import { radius, spacing } from '@/theme';
+import { clamp } from '@/utils/clamp';
+import type { Rect } from '@/utils/geometry';
 
-import { clamp, getCenter, getFitWidth, type Rect } from './geometry';
+import { getCenter, getFitWidth } from './geometry';
 import { PageContent } from './PageContent';
 import { getDraggedFrames, getTransitionFrames } from './transition';
 import type { Page } from './usePager';

@@ -1,4 +1,7 @@
-import { clamp, getPanRange, type Point, type Rect } from './geometry';
+import { clamp } from '@/utils/clamp';
+import type { Point, Rect } from '@/utils/geometry';
+
+import { getPanRange } from './geometry';
 
 /** What a one-finger drag moves. `details` is a swipe up, which moves nothing. */
 export type DragMode = 'image' | 'page' | 'dismiss' | 'details' | 'samplePoint';

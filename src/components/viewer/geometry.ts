@@ -1,14 +1,8 @@
 // Every function here is a worklet. A worklet captures what it calls when it is defined, so each
-// function comes after those that it uses.
+// function comes after those that it uses. Positions are in dp from the window's top left corner.
 import type { ImageSize } from '@/images/pixels';
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-/** In dp from the window's top left corner. */
-export interface Rect extends Point, ImageSize {}
+import { clamp } from '@/utils/clamp';
+import type { Point, Rect } from '@/utils/geometry';
 
 /** The image of one page. Slots number the pages consecutively, from 0 for the one opened first. */
 export interface PageImage extends ImageSize {
@@ -32,11 +26,6 @@ const MAX_ZOOM = 5;
 /** The width of the largest rendition. */
 const MAX_DETAIL_WIDTH = 4096;
 const DOUBLE_TAP_ZOOM = 2.5;
-
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 export function getCenter({ x, y, width, height }: Rect): Point {
   'worklet';

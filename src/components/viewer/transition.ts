@@ -1,12 +1,7 @@
-import {
-  clamp,
-  getAnchor,
-  getAnchoredRect,
-  intersectRects,
-  isTallImage,
-  type Point,
-  type Rect,
-} from './geometry';
+import { clamp } from '@/utils/clamp';
+import type { Point, Rect } from '@/utils/geometry';
+
+import { getAnchor, getAnchoredRect, intersectRects, isTallImage } from './geometry';
 
 /** How a page is drawn: the image's rectangle, and the rectangle that crops it. */
 export interface PageFrames {

@@ -3,6 +3,7 @@ import { cancelAnimation, useSharedValue, withDecay, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import {
   chooseDragMode,
@@ -14,7 +15,6 @@ import {
   type SlotRange,
 } from './dragRules';
 import {
-  clamp,
   clampRect,
   getAnchor,
   getAnchoredRect,

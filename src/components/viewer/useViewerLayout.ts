@@ -3,8 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowLayout } from '@/navigation/useWindowLayout';
 import { spacing } from '@/theme';
-
-import type { Rect } from './geometry';
+import type { Rect } from '@/utils/geometry';
 
 export const TOP_BAR_HEIGHT = 60;
 export const ACTION_BAR_HEIGHT = 62;

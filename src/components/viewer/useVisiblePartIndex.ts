@@ -1,6 +1,7 @@
 import type { ImageSegment } from '@/images/renditions';
+import { clamp } from '@/utils/clamp';
 
-import { clamp, getAnchor, getCenter, type PageImage } from './geometry';
+import { getAnchor, getCenter, type PageImage } from './geometry';
 import { useUiThreadValue } from './useUiThreadValue';
 import { readImageRect, type ViewerMotion } from './viewerMotion';
 

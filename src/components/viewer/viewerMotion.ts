@@ -3,6 +3,7 @@ import { makeMutable, withTiming, type SharedValue } from 'react-native-reanimat
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { motion } from '@/theme';
+import type { Point, Rect } from '@/utils/geometry';
 
 import {
   clampRect,
@@ -14,8 +15,6 @@ import {
   getFocusedRect,
   getImageRect,
   type PageImage,
-  type Point,
-  type Rect,
 } from './geometry';
 
 const { viewer: VIEWER_TIMING } = motion;

@@ -12,9 +12,10 @@ import {
 } from '@shopify/react-native-skia';
 import { decode, isBlurhashValid } from 'blurhash';
 
-import type { Frame, Point } from '@/canvas/geometry';
+import type { Frame } from '@/canvas/geometry';
 import { BYTES_PER_PIXEL } from '@/canvas/resolution';
 import { canvasColors } from '@/theme/canvasColors';
+import type { Point } from '@/utils/geometry';
 
 import { buildParagraph, type ParagraphOptions } from './paragraphs';
 import { createRecordingCache } from './recordingCache';

@@ -9,6 +9,7 @@ import {
 import { MAX_IMAGE_BYTES } from '@/images/limits';
 import type { FileService } from '@/services/types';
 import { tileColors } from '@/theme/tileColors';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 /** Rejects for a missing file, which `Skia.Data.fromURI` does not do on a device. */
 export async function readSkiaData(files: FileService, uri: string): Promise<SkData> {
@@ -41,7 +42,7 @@ export async function decodeImage(
   maxWidth: number,
 ): Promise<SkImage> {
   // Reading is synchronous on a device, so consecutive images would form one long task.
-  await new Promise((resolve) => setTimeout(resolve));
+  await yieldToEventLoop();
   const data = await readSkiaData(files, uri);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();

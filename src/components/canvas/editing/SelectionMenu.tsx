@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { toScreenArea } from '@/canvas/camera';
 import { areOverlapping } from '@/canvas/geometry';
@@ -9,6 +9,7 @@ import { FLOATING_BAR_HEIGHT, FloatingBar } from '@/components/ui/FloatingBar';
 import { IconButton } from '@/components/ui/IconButton';
 import type { CanvasEntry } from '@/library/queries/canvas';
 import { layout, spacing } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import { readCamera, type CanvasView } from '../canvasView';
 import { ToolbarDivider } from '../Toolbar';

@@ -8,6 +8,7 @@ import { MAX_CANVAS_TEXT_LENGTH } from '@/library/inputRules';
 import type { CanvasDraft } from '@/stores/canvasDraftStore';
 import { spacing, usePalette } from '@/theme';
 import { canvasColors } from '@/theme/canvasColors';
+import { clamp } from '@/utils/clamp';
 
 import { animateCamera, readCamera, type CanvasView } from '../canvasView';
 import { CORNER_RADII, getTextColor, TEXT_STYLES } from '../drawing/textStyles';
@@ -30,7 +31,7 @@ export function TextEditor({ draft, typing, view, keyboardTop }: TextEditorProps
   const { kind, x, y, w, h } = draft;
   const frame = { x, y, w, h };
   const freeHeight = (keyboardTop ?? Infinity) - spacing.lg - view.area.y;
-  const areaHeight = Math.min(view.area.h, Math.max(MIN_TYPING_HEIGHT, freeHeight));
+  const areaHeight = clamp(freeHeight, MIN_TYPING_HEIGHT, view.area.h);
   const area = { ...view.area, h: areaHeight };
 
   const revealInput = useEffectEvent(() =>

@@ -1,4 +1,5 @@
 import { layout } from '@/theme/metrics';
+import { clamp } from '@/utils/clamp';
 
 export interface ColumnRange {
   min: number;
@@ -9,10 +10,6 @@ export interface ColumnRange {
 
 const PHONE_COLUMNS = { min: 2, max: 3, minTileWidth: 100 };
 const TABLET_COLUMNS = { min: 4, max: 7, minTileWidth: 128 };
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
-}
 
 /** `contentWidth` is the width that the tiles and the gaps between them share. */
 export function getColumnRange(contentWidth: number, isTabletLayout: boolean): ColumnRange {

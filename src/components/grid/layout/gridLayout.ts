@@ -1,7 +1,8 @@
 import { layout } from '@/theme/metrics';
+import type { Rect } from '@/utils/geometry';
 
 import type { GridTile, TilePage } from '../paging/pages';
-import { layOutMasonry, type Frame, type GridMetrics } from './masonry';
+import { layOutMasonry, type GridMetrics } from './masonry';
 
 /**
  * FlashList takes no known item heights: it assumes 200 dp, then the average of what it measured.
@@ -10,7 +11,7 @@ import { layOutMasonry, type Frame, type GridMetrics } from './masonry';
 export const BLOCK_HEIGHT = 200;
 
 /** A tile with its frame, relative to the top of the first loaded page. */
-export interface PositionedTile extends Frame {
+export interface PositionedTile extends Rect {
   tile: GridTile;
 }
 
@@ -54,7 +55,7 @@ export function layOutGrid(
       }),
     );
     page.tiles.forEach((tile, index) => {
-      const frame = frames[index] as Frame;
+      const frame = frames[index] as Rect;
       const positionedTile = { ...frame, y: pageTop + frame.y, tile };
       const block = blocks[Math.floor(frame.y / BLOCK_HEIGHT)] ?? blocks.at(-1);
       block?.tiles.push(positionedTile);

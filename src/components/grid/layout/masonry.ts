@@ -1,7 +1,7 @@
 import type { ImageSize } from '@/images/pixels';
 import { layout } from '@/theme/metrics';
-
-import { clamp } from './columns';
+import { clamp } from '@/utils/clamp';
+import type { Rect } from '@/utils/geometry';
 
 /** Limits of a tile's height over its width. The image is cropped to them. */
 const MIN_TILE_RATIO = 0.5;
@@ -16,16 +16,9 @@ export interface GridMetrics {
   captionHeight: number;
 }
 
-/** The frame of a tile's image. Its caption lies below it. */
-export interface Frame {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
-
 export interface Masonry {
-  frames: Frame[];
+  /** The frame of each tile's image. Its caption lies below it. */
+  frames: Rect[];
   /** Includes the gap below the last tile. */
   height: number;
 }
@@ -48,11 +41,11 @@ export function layOutMasonry(
   const columnPitch = (metrics.contentWidth + layout.tileGap) / metrics.columnCount;
   const width = columnPitch - layout.tileGap;
   const spacing = layout.tileGap + metrics.captionHeight;
-  const frames: Frame[] = [];
+  const frames: Rect[] = [];
   const columns = Array.from({ length: metrics.columnCount }, (_, index) => ({
     x: index * columnPitch,
     height: 0,
-    frames: [] as Frame[],
+    frames: [] as Rect[],
   }));
 
   for (const size of sizes) {
@@ -75,7 +68,7 @@ export function layOutMasonry(
   return { frames, height: pageHeight };
 }
 
-function scaleColumn(frames: Frame[], columnHeight: number, spacing: number): void {
+function scaleColumn(frames: Rect[], columnHeight: number, spacing: number): void {
   const imageHeight = frames.reduce((sum, frame) => sum + frame.height, 0);
   const scale = (columnHeight - frames.length * spacing) / imageHeight;
   let exactTop = 0;

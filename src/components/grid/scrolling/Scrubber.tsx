@@ -3,12 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useThrottledCallback } from 'use-debounce';
 import { useStore } from 'zustand';
@@ -21,6 +16,7 @@ import { listMonths } from '@/library/queries/months';
 import { useContentInsets } from '@/navigation/useContentInsets';
 import { useLibraryQuery } from '@/stores/libraryQuery';
 import { createStylesHook, layout, motion, radius, spacing } from '@/theme';
+import { clamp } from '@/utils/clamp';
 
 import type { Scroller } from './scroller';
 

@@ -1,7 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { View } from 'react-native';
 
-import { clamp } from '../layout/columns';
+import { clamp } from '@/utils/clamp';
+import type { Rect } from '@/utils/geometry';
+
 import {
   BLOCK_HEIGHT,
   listTilesBetween,
@@ -9,7 +11,6 @@ import {
   type GridLayout,
   type PositionedTile,
 } from '../layout/gridLayout';
-import type { Frame } from '../layout/masonry';
 import type { TileWindow } from '../paging/readWindow';
 
 /** A mounted list with what it has rendered. Vertical positions are in `layout`'s coordinates. */
@@ -96,8 +97,8 @@ export function getProgress(viewport: Viewport): number {
 /** Returns null when no part of the tile is on screen. */
 export async function measureInWindow(
   viewport: Viewport,
-  { x, y, width, height }: Frame,
-): Promise<Frame | null> {
+  { x, y, width, height }: Rect,
+): Promise<Rect | null> {
   const distance = y - getTop(viewport);
   if (distance + height <= 0 || distance >= viewport.height) return null;
   return new Promise((resolve) =>

@@ -1,6 +1,7 @@
 import { playHaptic } from '@/components/ui/haptics';
+import { clamp } from '@/utils/clamp';
+import type { Point } from '@/utils/geometry';
 
-import { clamp } from '../layout/columns';
 import { findTileAt } from '../layout/gridLayout';
 import type { Scroller } from '../scrolling/scroller';
 import { getTop, setTop, type Viewport } from '../scrolling/viewport';
@@ -12,12 +13,7 @@ const MAX_SCROLL_STEP = 20;
 /** A finger that has moved less than this is only pressing, even when it is near an edge. */
 const MIN_DRAG_DISTANCE = 16;
 
-/** A position inside the grid's container. */
-interface Point {
-  x: number;
-  y: number;
-}
-
+/** Points are relative to the grid's container. */
 export interface DragSelection {
   /** Returns false when `point` is not on a tile. */
   start(point: Point): boolean;

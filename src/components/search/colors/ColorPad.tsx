@@ -6,6 +6,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useMeasuredSize } from '@/components/grid/useMeasuredSize';
 import { radius } from '@/theme';
 import { swatchMarkColors } from '@/theme/swatches';
+import { clamp } from '@/utils/clamp';
 
 const THUMB_SIZE = 28;
 
@@ -27,7 +28,7 @@ interface ColorPadProps {
 }
 
 function getFraction(distance: number, length: number): number {
-  return Math.min(1, Math.max(0, distance / length));
+  return clamp(distance / length, 0, 1);
 }
 
 /** A gradient with a draggable thumb. Screen reader users enter a hex value instead. */

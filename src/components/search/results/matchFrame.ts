@@ -1,5 +1,6 @@
 import type { ImageSize } from '@/images/pixels';
 import type { LineBox } from '@/search/textMatch';
+import { clamp } from '@/utils/clamp';
 
 /** Where the whole image lies, relative to the tile that shows a part of it. */
 export interface ImageFrame extends ImageSize {
@@ -29,8 +30,8 @@ export function getMatchFrame(image: ImageSize, tile: ImageSize, line: LineBox):
   return {
     width,
     height,
-    left: Math.min(0, Math.max(leftToShowStart, tile.width - width)),
-    top: Math.min(0, Math.max(top, tile.height - height)),
+    left: clamp(leftToShowStart, tile.width - width, 0),
+    top: clamp(top, tile.height - height, 0),
   };
 }
 

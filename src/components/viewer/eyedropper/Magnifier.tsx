@@ -14,8 +14,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { radius, usePalette } from '@/theme';
 import { tileColors } from '@/theme/tileColors';
 import { viewerColors } from '@/theme/viewerColors';
+import { clamp } from '@/utils/clamp';
 
-import { clamp, type PageImage } from '../geometry';
+import type { PageImage } from '../geometry';
 import type { ViewerMotion } from '../viewerMotion';
 import { copyPatch } from './sampling';
 import { createPatchImage } from './skiaPixels';

@@ -1,7 +1,9 @@
 import type { ImageSegment } from '@/images/renditions';
 import type { RgbaPixels } from '@/images/pixels';
+import { clamp } from '@/utils/clamp';
+import type { Point, Rect } from '@/utils/geometry';
 
-import { clamp, getAnchor, type Point, type Rect } from '../geometry';
+import { getAnchor } from '../geometry';
 
 const CHANNEL_COUNT = 4;
 /** A pixel with less alpha shows mostly what is behind it, and its own color is unreliable. */

@@ -3,8 +3,9 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useAssetUri } from '@/components/images/useAssetUri';
 import type { RgbaPixels } from '@/images/pixels';
 import { useServices } from '@/stores/ServicesContext';
+import type { Point } from '@/utils/geometry';
 
-import { intersectRects, type PageImage, type Point } from '../geometry';
+import { intersectRects, type PageImage } from '../geometry';
 import { listImageParts } from '../imageParts';
 import { useUiThreadValue } from '../useUiThreadValue';
 import { readImageRect, type ViewerMotion } from '../viewerMotion';
