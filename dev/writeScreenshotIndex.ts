@@ -1,23 +1,23 @@
-// Writes screenshots/index.html, with one row of pictures for each screen.
+// Writes screenshots/index.html, with one row of screenshots for each screen.
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const DIRECTORY = join(__dirname, '../screenshots');
+const SCREENSHOT_DIRECTORY = join(__dirname, '../screenshots');
 
-const fileNames = readdirSync(DIRECTORY).filter((fileName) => fileName.endsWith('.png'));
+const fileNames = readdirSync(SCREENSHOT_DIRECTORY).filter((fileName) => fileName.endsWith('.png'));
 const screenNames = new Set(fileNames.map((fileName) => fileName.split('.')[0]));
 
 const sections = [...screenNames].map((screenName) => {
-  const pictures = fileNames
+  const links = fileNames
     .filter((fileName) => fileName.startsWith(`${screenName}.`))
     .map(
       (fileName) =>
         `<a href="${fileName}"><img src="${fileName}" alt="${fileName}" loading="lazy"></a>`,
     );
-  return `<h2>${screenName}</h2><div>${pictures.join('')}</div>`;
+  return `<h2>${screenName}</h2><div>${links.join('')}</div>`;
 });
 
-const indexPath = join(DIRECTORY, 'index.html');
+const indexPath = join(SCREENSHOT_DIRECTORY, 'index.html');
 writeFileSync(
   indexPath,
   `<!doctype html><title>Tearsheet screens</title>

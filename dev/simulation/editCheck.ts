@@ -118,9 +118,9 @@ export function findLostEdits(ledger: Ledger, library: ServerLibrary): string[] 
       ];
       const wasDeleted = change.op === 'delete' || listWriters(keys, 'deleted', 'true').length > 0;
       // A restore may erase a deleted record, or one that only the desktop had seen.
-      const isExcused =
+      const isAbsenceExpected =
         entry.isRolledBack && (wasDeleted || change.op !== 'create' || !isDeviceChange(change));
-      return isExcused ? null : 'the record is missing';
+      return isAbsenceExpected ? null : 'the record is missing';
     }
     // A restored tag whose name another tag holds is relinked, like a new one.
     if (change.entity === 'tag' && !entry.isApplied && entry.isAcknowledged) return null;

@@ -9,7 +9,7 @@ import type { ServerLibrary } from '../fixtures/changes';
 import { createReferenceSearch } from '../fixtures/referenceSearch';
 import { COLORS, WORDS, type Replica } from './world';
 
-const BOOKKEEPING_TABLES = ['local_changes', 'server_records', 'unconfirmed_records'];
+const SYNC_STATE_TABLES = ['local_changes', 'server_records', 'unconfirmed_records'];
 
 function listSearches(library: ServerLibrary): Partial<CaptureQuery>[] {
   const boardCollections = [...library.board.keys()].map((id) => `board:${id}` as const);
@@ -61,7 +61,7 @@ export async function findDifferences(
     compare(`count of ${subject}`, await countCaptures(database, query), expectedIds.length);
   }
 
-  for (const table of BOOKKEEPING_TABLES)
+  for (const table of SYNC_STATE_TABLES)
     compare(table, await database.query(`SELECT * FROM ${table}`), []);
   return differences;
 }

@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 import { DEVICES } from './devices';
 import { expect, test as baseTest } from './fixtures';
 
-export const SCREENSHOT_DIRECTORY = join(__dirname, '../../screenshots');
+const SCREENSHOT_DIRECTORY = join(__dirname, '../../screenshots');
 
 /** The main devices are shown in both themes, and the others in one. */
 const VARIANTS = {

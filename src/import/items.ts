@@ -24,7 +24,7 @@ export interface LinkItem {
   url: string;
 }
 
-/** One thing that the user shared, pasted or picked. */
+/** One file or link that the user shared, pasted or picked. */
 export type ImportItem = ImageItem | LinkItem | RejectedFile;
 
 export type ImportOutcome = { kind: 'saved' | 'duplicate'; captureId: string } | RejectedFile;

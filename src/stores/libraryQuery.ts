@@ -29,7 +29,7 @@ export interface LibraryQuery<Data> {
 /** Unused results leave memory after this time, which bounds the heap during long scrolls. */
 const UNUSED_RESULT_LIFETIME_MS = 15_000;
 
-export function getLibraryQueryOptions<Data>(
+function getLibraryQueryOptions<Data>(
   { instanceId, database }: OpenLibrary,
   {
     key,

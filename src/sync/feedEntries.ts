@@ -5,7 +5,7 @@ import type { Transaction } from '@/db/database';
 import { adoptServerRecords, type RecordsById } from '@/records/edits/serverRecords';
 
 import { markOverwrittenChanges } from './appliedChanges';
-import { confirmRecords, forgetUnconfirmedRecords } from './unconfirmedRecords';
+import { confirmRecords, deleteUnconfirmedRecords } from './unconfirmedRecords';
 
 interface EntityEntries {
   records: RecordsById;
@@ -51,7 +51,7 @@ async function trackUnreadableRecords(
     [entity, JSON.stringify([...unreadableIds])],
   );
   // The server has these records, so recovery must not overwrite them.
-  await forgetUnconfirmedRecords(transaction, entity, [...unreadableIds]);
+  await deleteUnconfirmedRecords(transaction, entity, [...unreadableIds]);
 }
 
 /** Stores the records of one page of the feed, and returns how many were unreadable. */

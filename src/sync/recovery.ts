@@ -11,7 +11,7 @@ import {
 import { adoptServerRecords, readServerRecords } from '@/records/edits/serverRecords';
 
 import type { SyncContext } from './types';
-import { forgetUnconfirmedRecords, readUnconfirmedRecords } from './unconfirmedRecords';
+import { deleteUnconfirmedRecords, readUnconfirmedRecords } from './unconfirmedRecords';
 
 const CHUNK_SIZE = 200;
 
@@ -85,7 +85,7 @@ async function requeueChunk(
   }
   await enqueueChanges(transaction, changes, 'first');
   await adoptServerRecords(transaction, entity, serverRecords);
-  await forgetUnconfirmedRecords(transaction, entity, ids);
+  await deleteUnconfirmedRecords(transaction, entity, ids);
   return ids.length === CHUNK_SIZE;
 }
 

@@ -23,7 +23,7 @@ export async function addUnconfirmedRecords(
   );
 }
 
-export async function forgetUnconfirmedRecords(
+export async function deleteUnconfirmedRecords(
   transaction: Transaction,
   entity: EntityName,
   ids: readonly string[],

@@ -16,14 +16,18 @@ interface MatchStepperProps {
 /** Steps through the matching lines of one image, and wraps around at either end. */
 export function MatchStepper({ index, matchCount, onSelect }: MatchStepperProps): ReactElement {
   const { t } = useTranslation();
-  const step = (delta: number): void => onSelect((index + delta + matchCount) % matchCount);
+  const stepMatch = (delta: number): void => onSelect((index + delta + matchCount) % matchCount);
   return (
     <FloatingBar style={styles.bar}>
       <Text aria-live="polite" variant="chip" style={styles.label}>
         {t('viewer.matchPosition', { position: index + 1, matchCount })}
       </Text>
-      <IconButton icon="chevron-up" label={t('viewer.previousMatch')} onPress={() => step(-1)} />
-      <IconButton icon="chevron-down" label={t('viewer.nextMatch')} onPress={() => step(1)} />
+      <IconButton
+        icon="chevron-up"
+        label={t('viewer.previousMatch')}
+        onPress={() => stepMatch(-1)}
+      />
+      <IconButton icon="chevron-down" label={t('viewer.nextMatch')} onPress={() => stepMatch(1)} />
     </FloatingBar>
   );
 }

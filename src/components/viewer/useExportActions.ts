@@ -15,7 +15,7 @@ import { createFileName } from './fileName';
 import { isTallImage } from './geometry';
 import { useLoadFailureCause } from './useLoadFailureCause';
 
-function getAssetRef({ id, assetRef }: Capture): string {
+function requireAssetRef({ id, assetRef }: Capture): string {
   if (assetRef === null) throw new Error(`Capture ${id} has no assetRef`);
   return assetRef;
 }
@@ -43,7 +43,7 @@ export function useExportActions(capture: Capture): ViewerAction[] {
   async function shareCapture(): Promise<void> {
     const url = getLinkUrl(capture);
     if (url !== null) return sharing.shareText(url);
-    const uri = await images.load(getAssetRef(capture));
+    const uri = await images.load(requireAssetRef(capture));
     const imageFormat = detectImageFormat(await files.readUriBytes(uri, FORMAT_HEADER_BYTES));
     if (!imageFormat) throw new Error(`The original of capture ${capture.id} is not an image`);
     const fileName = createFileName(capture, imageFormat);
@@ -55,7 +55,7 @@ export function useExportActions(capture: Capture): ViewerAction[] {
     if (url !== null) return copyText(url, t('viewer.linkCopied'));
     // The clipboard re-encodes an image without its orientation, and the preview is upright and
     // already on the device. That of a tall image is too narrow to read.
-    const assetRef = getAssetRef(capture);
+    const assetRef = requireAssetRef(capture);
     const uri = await images.load(isTallImage(capture) ? assetRef : getPreviewRef(assetRef));
     await clipboard.writeImage(uri);
     playHaptic('confirmation');

@@ -7,7 +7,6 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   more: 'More',
-  rename: 'Rename',
   retry: 'Try again',
   save: 'Save',
   signIn: 'Sign in',

@@ -3,19 +3,12 @@ import { ZodError } from 'zod';
 import { readRecords } from '@/records/store';
 
 import { openTestLibrary, type TestLibrary } from '../../../dev/fixtures/library';
-import { buildBoard, buildCapture, buildTag } from '../../../dev/fixtures/records';
+import { buildBoard, buildCapture, buildTag, NEW_LINK } from '../../../dev/fixtures/records';
 import { deriveTagId } from '../derivedIds';
 import { loadRecords } from '../loadRecords';
 import { listTags } from '../queries/facets';
 import { listTilesById } from '../queries/tiles';
 
-const NEW_LINK = {
-  kind: 'link',
-  title: null,
-  sourceUrl: 'https://a.example/',
-  siteDomain: 'a.example',
-  image: null,
-} as const;
 const INBOX = { boardId: null, tagNames: [] };
 let database: TestLibrary['database'];
 let commands: TestLibrary['commands'];

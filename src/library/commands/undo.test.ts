@@ -9,6 +9,7 @@ import {
   buildCapture,
   buildSavedSearch,
   buildTag,
+  NEW_LINK,
 } from '../../../dev/fixtures/records';
 import type { LibraryCommands } from './libraryCommands';
 import type { CommandResult } from './runner';
@@ -30,13 +31,6 @@ const RECORDS = {
 };
 const BOTH = ['a', 'b'];
 const FILTERS = { collection: 'inbox', text: 'dark', colors: ['#000000'] } as const;
-const NEW_LINK = {
-  kind: 'link',
-  title: null,
-  sourceUrl: 'https://a.example/',
-  siteDomain: 'a.example',
-  image: null,
-} as const;
 
 const COMMAND_CALLS: Record<string, (commands: LibraryCommands) => Promise<CommandResult>> = {
   setFavorite: (commands) => commands.setFavorite(BOTH, true),

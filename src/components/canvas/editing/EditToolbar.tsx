@@ -24,7 +24,7 @@ export function EditToolbar({ editor, view }: EditToolbarProps): ReactElement {
   const { actions, typing } = editor;
   const { undoSteps, redoSteps } = useStore(actions.history.store);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const hasRoomForText = view.viewport.w >= MIN_WIDTH_FOR_TEXT * fontScale;
+  const showsText = view.viewport.w >= MIN_WIDTH_FOR_TEXT * fontScale;
 
   const tools: { kind: 'title' | 'note' | 'image'; icon: IconName; onPress: () => void }[] = [
     { kind: 'title', icon: 'text', onPress: () => void typing.addText('title') },
@@ -38,7 +38,7 @@ export function EditToolbar({ editor, view }: EditToolbarProps): ReactElement {
         <ToolbarButton
           key={kind}
           aria-label={t(`canvas.tools.${kind}`)}
-          text={hasRoomForText ? t(`canvas.kinds.${kind}`) : null}
+          text={showsText ? t(`canvas.kinds.${kind}`) : null}
           {...tool}
         />
       ))}

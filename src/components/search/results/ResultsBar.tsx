@@ -33,7 +33,7 @@ export function ResultsBar({ query, resultCount }: ResultsBarProps): ReactElemen
   const vocabulary = useSearchVocabulary();
   const isTyping = useSearchStore((state) => state.isTyping);
   const suggestions = isTyping && vocabulary ? listSuggestions(vocabulary, query) : [];
-  const isCrowded = isNarrow && suggestions.length > 0;
+  const isCompact = isNarrow && suggestions.length > 0;
 
   return (
     <View style={[styles.bar, sideMargins]}>
@@ -77,9 +77,9 @@ export function ResultsBar({ query, resultCount }: ResultsBarProps): ReactElemen
           />
         ))}
       </ScrollView>
-      {isCrowded && <View style={styles.divider} />}
+      {isCompact && <View style={styles.divider} />}
       <View style={styles.saveButton}>
-        <SaveSearchButton isIconOnly={isCrowded} />
+        <SaveSearchButton isIconOnly={isCompact} />
       </View>
     </View>
   );
