@@ -36,7 +36,14 @@ const MIN_FLING_SPEED = 300;
 /** A touch within this time of a fling only stops it. */
 const FLING_DURATION_MS = 700;
 
-/** Every handler runs on the UI thread. React hears only of taps and of a drag's start and end. */
+/** Inside the hook, React Compiler would hoist the `map` callback into a non-worklet function. */
+function getTouchCenter(touches: readonly Point[]): Point | null {
+  'worklet';
+  const bounds = getBounds(touches.map(({ x, y }) => ({ x, y, w: 0, h: 0 })));
+  return bounds && getCenter(bounds);
+}
+
+/** Every handler runs on the UI thread. React receives only taps and a drag's start and end. */
 export function useCanvasGestures(options: CanvasGestureOptions): ComposedGesture {
   const { view, items, isEditing, canDrag, onTap, onDragStart, onDragEnd } = options;
   const { selectedItem, drag } = options.dragValues;
@@ -100,8 +107,8 @@ export function useCanvasGestures(options: CanvasGestureOptions): ComposedGestur
 
   function trackFocalPoint({ allTouches }: GestureTouchEvent): void {
     'worklet';
-    const bounds = getBounds(allTouches.map(({ x, y }) => ({ x, y, w: 0, h: 0 })));
-    if (bounds && allTouches.length > 1) focalPoint.set(getCenter(bounds));
+    const center = getTouchCenter(allTouches);
+    if (center && allTouches.length > 1) focalPoint.set(center);
   }
 
   // The event's own focal point jumps when a finger lifts, and its origin varies by platform.

@@ -27,8 +27,8 @@ export function EditToolbar({ editor, view }: EditToolbarProps): ReactElement {
   const showsText = view.viewport.w >= MIN_WIDTH_FOR_TEXT * fontScale;
 
   const tools: { kind: 'title' | 'note' | 'image'; icon: IconName; onPress: () => void }[] = [
-    { kind: 'title', icon: 'text', onPress: () => void typing.addText('title') },
-    { kind: 'note', icon: 'document-text-outline', onPress: () => void typing.addText('note') },
+    { kind: 'title', icon: 'text', onPress: () => editor.addText('title') },
+    { kind: 'note', icon: 'document-text-outline', onPress: () => editor.addText('note') },
     { kind: 'image', icon: 'image-outline', onPress: editor.openPicker },
   ];
 

@@ -10,7 +10,7 @@ import { useIsTabletDevice } from '@/navigation/useWindowLayout';
 
 import { revealFrame } from '../canvasView';
 import { useCanvasActions, type CanvasActions, type EditorOptions } from './useCanvasActions';
-import { useTyping, type Typing } from './useTyping';
+import { useTyping, type NewTextKind, type Typing } from './useTyping';
 
 export interface CanvasEditor {
   isEditing: boolean;
@@ -24,6 +24,7 @@ export interface CanvasEditor {
   startEditing(): void;
   stopEditing(): void;
   setIsAdjusting(isAdjusting: boolean): void;
+  addText(kind: NewTextKind): void;
   openPicker(): void;
   closePicker(): void;
   /** Also brings `entry` into view. */
@@ -75,8 +76,17 @@ export function useCanvasEditor(options: EditorOptions): CanvasEditor {
     startEditing: guardEdit(() => setIsEditModeOn(true)),
     stopEditing: () => void stopEditing(),
     setIsAdjusting: (isAdjusting) => setSelection(selection && { ...selection, isAdjusting }),
-    openPicker: () => void typing.finishTyping().then(setIsPickerOpen),
     closePicker,
+
+    addText(kind) {
+      setSelection(null);
+      void typing.addText(kind);
+    },
+
+    openPicker() {
+      setSelection(null);
+      void typing.finishTyping().then(setIsPickerOpen);
+    },
 
     selectEntry(entry) {
       selectItem(entry.id);

@@ -16,10 +16,12 @@ import { readCamera } from '../canvasView';
 import { measureTextHeight } from '../drawing/paragraphs';
 import type { CanvasActions, EditorOptions } from './useCanvasActions';
 
+export type NewTextKind = keyof typeof NEW_ITEM_SIZES;
+
 export interface Typing {
   draft: CanvasDraft | null;
   isSaving: boolean;
-  addText(kind: keyof typeof NEW_ITEM_SIZES): Promise<void>;
+  addText(kind: NewTextKind): Promise<void>;
   editText(entry: CanvasEntry): void;
   changeText(text: string): void;
   /** Saves the draft. Resolves with false when that failed, and the draft is still open. */
