@@ -67,7 +67,7 @@ function isNewer(entry: LedgerEntry, other: LedgerEntry): boolean {
   return entry.order > other.order || entry.change.modifiedAt >= other.effectiveTime;
 }
 
-/** A tie counts in one direction only, so that two lost edits cannot excuse each other. */
+/** A tie counts in one direction only, so that two lost edits cannot each count as superseded. */
 function isLater(entry: LedgerEntry, other: LedgerEntry): boolean {
   if (entry.effectiveTime !== other.effectiveTime) return entry.effectiveTime > other.effectiveTime;
   return entry.order > other.order || entry.isReported;

@@ -2,16 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { Rect } from '@/utils/geometry';
+
 import { getHomeEntry, getTiles } from './actions';
 import { createCaptureEdit } from './search';
 import type { ServerAccount } from './serverAccount';
 
-export interface TileFrame {
+interface TileFrame extends Rect {
   title: string;
-  x: number;
-  y: number;
-  width: number;
-  height: number;
 }
 
 export async function openGrid(page: Page, name: string): Promise<void> {

@@ -27,7 +27,7 @@ test('a reader never sees a write that is rolled back', async () => {
   expect(await concurrentRead).toEqual([]);
 });
 
-test('subscribers hear the topics of commits only', async () => {
+test('subscribers receive the topics of commits only', async () => {
   const listener = jest.fn();
   database.subscribe(listener);
   await expect(

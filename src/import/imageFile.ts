@@ -17,7 +17,7 @@ export interface ImageFileDependencies {
 
 export type AnalyzedImage = CaptureImage & { assetRef: string };
 
-/** Returns why the file cannot be imported, judging by its size and first bytes, or null. */
+/** Returns why the file cannot be imported, based on its size and first bytes, or null. */
 export async function checkImageFile(
   files: FileService,
   path: string,

@@ -20,7 +20,7 @@ export interface Account {
   email: string;
 }
 
-/** The parts of a library that talk to its server. */
+/** The parts of a library that send requests to its server. */
 export interface Connection {
   api: ApiClient;
   syncEngine: SyncEngine;

@@ -60,7 +60,7 @@ function dependsOn(query: Query, changedTopics: ReadonlySet<Topic>): boolean {
   return topics.some((topic) => changedTopics.has(topic));
 }
 
-/** Commits that arrive during a refresh share the next one, so a long sync cannot pile them up. */
+/** Commits that arrive during a refresh share the next one, so refreshes do not queue in a long sync. */
 export function refreshQueriesOnCommit({ instanceId, database }: OpenLibrary): Unsubscribe {
   let pendingTopics = new Set<Topic>();
   let isRefreshing = false;

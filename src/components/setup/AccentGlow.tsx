@@ -4,7 +4,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { usePalette } from '@/theme';
 
-/** A faint wash of the accent from the top of the screen. */
+/** A faint gradient of the accent color from the top of the screen. */
 export function AccentGlow(): ReactElement {
   const palette = usePalette();
   const gradientId = useId();

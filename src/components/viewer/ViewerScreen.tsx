@@ -12,7 +12,7 @@ interface ViewerScreenProps {
   query: CaptureQuery | null;
 }
 
-/** Dark in every theme, so that nothing outshines the image. */
+/** Dark in every theme, so that the controls are no brighter than the image. */
 export function ViewerScreen({ captureId, query }: ViewerScreenProps): ReactElement | null {
   const pager = usePager(query, captureId);
   if (!pager) return null;

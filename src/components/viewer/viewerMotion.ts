@@ -144,7 +144,7 @@ export function scrollToAnchor(values: ViewerMotion, image: PageImage, anchor: P
   animateImage(values, image, target, isImageZoomed(values, image));
 }
 
-/** Slides to `slot`, and then forgets the zoom of the page that has left. */
+/** Slides to `slot`, and then resets the zoom of the page that has left. */
 export function turnPage(values: ViewerMotion, slot: number, onEnd: () => void): void {
   'worklet';
   values.pagePosition.set(

@@ -76,7 +76,7 @@ test('a shared load runs once, and continues when one of its callers cancels', a
   expect(startedLoads.map((load) => load.signal.aborted)).toEqual([false]);
 });
 
-test('a ref that is requested again after its cancellation loads anew', () => {
+test('a ref that is requested again after its cancellation starts a new load', () => {
   const { queue, startedLoads } = createControlledQueue();
   const controller = new AbortController();
   queue.load('a', { signal: controller.signal }).catch(() => {});

@@ -38,7 +38,7 @@ export function listPageTiles(pages: readonly TilePage[]): GridTile[] {
 }
 
 /**
- * Distributes a fresh read of the loaded range over the pages that held it, so that a change
+ * Distributes a new read of the loaded range over the pages that held it, so that a change
  * rearranges only its own page. Unchanged tiles and pages keep their identity.
  */
 export function updatePages(pages: readonly TilePage[], tiles: readonly GridTile[]): TilePage[] {
