@@ -210,7 +210,7 @@ test.describe('tablet', () => {
     expect(await findDrawnFrame(page, 'green')).toBeNull();
 
     await getButton(page, 'Add image').click();
-    await page.getByRole('checkbox', { name: 'green' }).click();
+    await getButton(page, 'green').click();
     await getButton(page, 'Add 1').click();
     await expect.poll(readGreenCapture).toMatchObject({ boardIds: ['studio'] });
     await expect.poll(async () => (await findDrawnFrame(page, 'green'))?.w).toBeCloseTo(320, -1);
