@@ -20,6 +20,16 @@ const VARIANTS = {
 
 type VariantName = keyof typeof VARIANTS;
 
+/** The status bar, home bar and notch of typical devices. */
+const SAFE_AREA_INSETS = {
+  phone: { top: 47, bottom: 34 },
+  tablet: { top: 24, bottom: 20 },
+  'small-phone': { top: 20 },
+  'phone-landscape': { left: 47, right: 47, bottom: 21 },
+  'tablet-portrait': { top: 24, bottom: 20 },
+  'large-text': { top: 47, bottom: 34 },
+} satisfies Record<VariantName, object>;
+
 interface ScreenFixtures {
   variantName: VariantName;
   isTablet: boolean;
@@ -59,13 +69,18 @@ export const test = baseTest.extend<ScreenFixtures>({
 
   isTablet: ({ variantName }, use) => use(VARIANTS[variantName].isTablet),
 
-  context: async ({ context, variantName }, use) => {
-    if (variantName === 'large-text') await context.addInitScript(enlargeText);
-    await use(context);
+  page: async ({ page, variantName }, use) => {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: SAFE_AREA_INSETS[variantName],
+    });
+    if (variantName === 'large-text') await page.addInitScript(enlargeText);
+    await use(page);
   },
 
   takeScreenshot: ({ page, variantName }, use) =>
     use(async (name) => {
+      await expect(page.getByTestId('image-loading')).toHaveCount(0, { timeout: 60_000 });
       await page.waitForFunction(() =>
         [...document.images].every((image) => {
           // A lazy image outside the viewport would never complete.

@@ -27,7 +27,7 @@ export const settings = {
     used: 'Images on this device',
     limit: 'Cache limit',
     keepFavorites: 'Keep full images offline',
-    keepFavoritesDescription: 'For favorites. Downloads on Wi-Fi.',
+    keepFavoritesDescription: 'For favorites, over Wi-Fi',
     clear: 'Clear cache',
     clearTitle: 'Clear cache?',
     clearMessage:
