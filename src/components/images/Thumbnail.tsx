@@ -6,6 +6,7 @@ import type { Capture } from '@/api/records';
 import { createStylesHook } from '@/theme';
 
 import { useAssetUri } from './useAssetUri';
+import { useBlurPlaceholder } from './useBlurPlaceholder';
 
 interface ThumbnailProps {
   capture: Pick<Capture, 'id' | 'thumbRef' | 'blurhash'> | undefined;
@@ -16,6 +17,7 @@ interface ThumbnailProps {
 export function Thumbnail({ capture, style }: ThumbnailProps): ReactElement {
   const styles = useStyles();
   const { uri } = useAssetUri(capture?.thumbRef ?? null, 'visible');
+  const blur = useBlurPlaceholder(capture, uri);
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {capture && (
@@ -23,7 +25,7 @@ export function Thumbnail({ capture, style }: ThumbnailProps): ReactElement {
           alt=""
           source={uri}
           recyclingKey={capture.id}
-          placeholder={capture.blurhash ? { blurhash: capture.blurhash } : null}
+          placeholder={blur}
           placeholderContentFit="cover"
           contentPosition="top"
           style={StyleSheet.absoluteFill}

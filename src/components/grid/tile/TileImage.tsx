@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DomainPlaceholder } from '@/components/images/DomainPlaceholder';
 import { useAssetUri } from '@/components/images/useAssetUri';
+import { useBlurPlaceholder } from '@/components/images/useBlurPlaceholder';
 import { Icon } from '@/components/ui/Icon';
 import { imageOverlayColors, motion, radius } from '@/theme';
 import { tileColors } from '@/theme/tileColors';
@@ -13,6 +14,7 @@ import type { TilePartProps } from '../tileParts';
 /** Fills a tile with the top of its thumbnail, or with the blur until that is on the device. */
 export function TileImage({ tile }: Pick<TilePartProps, 'tile'>): ReactElement {
   const { state, uri } = useAssetUri(tile.thumbRef);
+  const blur = useBlurPlaceholder(tile, uri);
   if (tile.thumbRef === null) return <DomainPlaceholder domain={tile.siteDomain ?? ''} />;
 
   const backgroundColor = uri ? tileColors.transparencyBackdrop : (tile.dominantColor ?? undefined);
@@ -24,10 +26,10 @@ export function TileImage({ tile }: Pick<TilePartProps, 'tile'>): ReactElement {
         source={uri}
         recyclingKey={tile.id}
         cachePolicy="memory"
-        placeholder={tile.blurhash ? { blurhash: tile.blurhash } : null}
+        placeholder={blur}
         placeholderContentFit="cover"
         contentPosition="top"
-        transition={motion.feedback.duration}
+        transition={blur ? motion.feedback.duration : 0}
         style={[StyleSheet.absoluteFill, { backgroundColor }]}
       />
       {state === 'unavailable' && (
