@@ -105,6 +105,6 @@ module.exports = defineConfig([
       ],
     },
   },
-  // Playwright's fixtures receive a function named `use`, which is not React's.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture must destructure its first argument, and its `use` is not React's.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

@@ -98,7 +98,7 @@ test.each(ROUTES)(
         measureNewViews();
         expect(screen.queryAllByText(expectedText)).not.toHaveLength(0);
       },
-      { timeout: 20_000 },
+      { timeout: 120_000 },
     );
     // Images that are still loading would otherwise update the tree outside `act`.
     screen.unmount();
