@@ -66,7 +66,10 @@ function measureNewViews() {
   );
   for (const view of views.filter((candidate) => !measuredViews.has(candidate))) {
     measuredViews.add(view);
-    fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...PHONE_SIZE } } });
+    fireEvent(view, 'layout', {
+      persist: jest.fn(),
+      nativeEvent: { layout: { x: 0, y: 0, ...PHONE_SIZE } },
+    });
   }
 }
 
