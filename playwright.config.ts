@@ -7,6 +7,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: process.env.CI !== undefined,
+  // Gestures depend on frame timing. A test that passes only on retry is reported as flaky.
+  retries: process.env.CI === undefined ? 0 : 1,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
