@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
@@ -10,7 +10,7 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { goBack, openSignIn } from '@/navigation/routes';
 import { useContentInsets } from '@/navigation/useContentInsets';
-import { useWindowLayout } from '@/navigation/useWindowLayout';
+import { useSidebar } from '@/navigation/useSidebar';
 import { layout, spacing, usePalette } from '@/theme';
 
 import { DeletedRow } from './DeletedRow';
@@ -26,7 +26,7 @@ const ICONS_BY_REASON = {
 export function DeletedScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useContentInsets();
-  const { isTabletLayout } = useWindowLayout();
+  const sidebar = useSidebar();
   const scrollOffset = useSharedValue(0);
   const { captures, emptyReason, loadMore, reload } = useDeletedCaptures();
   const title = t('home.recentlyDeleted');
@@ -37,7 +37,8 @@ export function DeletedScreen(): ReactElement {
       <HeaderBar
         title={title}
         scrollOffset={scrollOffset}
-        onBack={isTabletLayout ? undefined : goBack}
+        onBack={sidebar.isVisible ? undefined : goBack}
+        maxContentWidth={layout.maxContentWidth}
       />
       <View style={[styles.content, { paddingRight: insets.right }]}>
         <FlashList
@@ -65,8 +66,9 @@ function EmptyList({
 }: Pick<DeletedCaptures, 'emptyReason' | 'reload'>): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { height } = useWindowDimensions();
   return (
-    <View style={styles.empty}>
+    <View style={[styles.empty, { minHeight: height / 2 }]}>
       {emptyReason === 'loading' ? (
         <ActivityIndicator aria-label={t('common.loading')} color={palette.textMuted} />
       ) : (
@@ -88,5 +90,5 @@ function EmptyList({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flex: 1, width: '100%', maxWidth: layout.maxContentWidth, alignSelf: 'center' },
-  empty: { minHeight: 400, justifyContent: 'center' },
+  empty: { justifyContent: 'center' },
 });

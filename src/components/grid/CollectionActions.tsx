@@ -19,7 +19,7 @@ interface CollectionActionsProps {
   variant: 'plain' | 'raised';
 }
 
-/** The frequent actions: in the context bar on a phone, and in the header on a tablet. */
+/** The frequent actions: in the context bar on a phone in portrait, and otherwise in the header. */
 export function CollectionActions({
   collection,
   columns,

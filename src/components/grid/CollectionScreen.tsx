@@ -50,7 +50,9 @@ export function CollectionScreen({
   headerAction,
 }: CollectionScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { isTabletLayout } = useWindowLayout();
+  const { isTabletLayout, navigationKind } = useWindowLayout();
+  // In landscape, the header has the width for the actions and the tiles need the height.
+  const hasContextBar = navigationKind === 'tabs';
   const sidebar = useSidebar();
   const isRoot = useRoute().name === 'index';
   const [{ width }, handleLayout] = useMeasuredSize();
@@ -93,7 +95,7 @@ export function CollectionScreen({
   ) : (
     <>
       {headerAction}
-      {isTabletLayout && actions}
+      {!hasContextBar && actions}
       <SortButton order={order} onChange={setOrder} variant={variant} />
       {board && (
         <IconButton
@@ -126,7 +128,7 @@ export function CollectionScreen({
         scrollOffset={scrollOffset}
         selection={selection}
       />
-      {!isTabletLayout && !isSelecting && (
+      {hasContextBar && !isSelecting && (
         <BottomBar aria-label={t('grid.toolbar')} style={styles.contextBar}>
           {actions}
         </BottomBar>

@@ -6,22 +6,25 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { SyncBadge } from '@/components/status/SyncBadge';
 import { COLLAPSE_RANGE } from '@/components/ui/HeaderBar';
 
-/** Shrinks to its count when the title collapses into the bar and needs the room. */
+import { useIsBarCompact } from './useIsBarCompact';
+
+/** Shrinks to its count in a compact bar, and when the title collapses into the bar. */
 export function HeaderSyncBadge({
   scrollOffset,
 }: {
   scrollOffset: SharedValue<number>;
 }): ReactElement {
-  const [isCompact, setIsCompact] = useState(false);
+  const isBarCompact = useIsBarCompact();
+  const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
   useAnimatedReaction(
     () => scrollOffset.get() > COLLAPSE_RANGE[0],
     (isCollapsed, wasCollapsed) => {
-      if (isCollapsed !== wasCollapsed) scheduleOnRN(setIsCompact, isCollapsed);
+      if (isCollapsed !== wasCollapsed) scheduleOnRN(setIsTitleCollapsed, isCollapsed);
     },
   );
   return (
     <View style={styles.badge}>
-      <SyncBadge isCompact={isCompact} />
+      <SyncBadge isCompact={isBarCompact || isTitleCollapsed} />
     </View>
   );
 }

@@ -43,14 +43,19 @@ export function TabletHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', paddingTop: spacing.md, paddingHorizontal: spacing.xl },
-  back: { marginLeft: -14 },
-  title: { flex: 1, minWidth: 160 },
-  actions: {
-    flexShrink: 1,
+  // Where the actions do not fit beside the title, they move to a second row together.
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
+  back: { marginLeft: -14 },
+  title: { flexGrow: 1, flexBasis: 160 },
+  actions: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignContent: 'flex-start',
     gap: spacing.sm,
     paddingBottom: spacing.md,

@@ -53,7 +53,12 @@ export function FilterableListScreen<Entry extends { name: string }>({
 
   return (
     <View style={styles.screen}>
-      <HeaderBar title={title} scrollOffset={scrollOffset} onBack={goBack} />
+      <HeaderBar
+        maxContentWidth={layout.maxContentWidth}
+        title={title}
+        scrollOffset={scrollOffset}
+        onBack={goBack}
+      />
       <View style={[styles.list, { paddingRight: insets.right }]}>
         <FlashList
           data={matchingEntries}

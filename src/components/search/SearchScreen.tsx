@@ -7,6 +7,7 @@ import type { CaptureQuery } from '@/library/collections';
 import { recordRecentSearch } from '@/library/recentSearches';
 import { hasSearchFilters } from '@/library/searchQueries';
 import { useBackButton } from '@/navigation/useBackButton';
+import { useWindowLayout } from '@/navigation/useWindowLayout';
 import { getColorSearch } from '@/search/colorSearch';
 import { useSearchStore } from '@/stores/searchStore';
 import { useOpenLibrary } from '@/stores/sessionStore';
@@ -30,6 +31,8 @@ export function SearchScreen(): ReactElement {
   const { database } = useOpenLibrary();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  // On a phone in landscape, a large tile would be taller than the window.
+  const hasLargeTiles = useWindowLayout().navigationKind !== 'rail';
   const inputRef = useRef<TextInput>(null);
   const query = useSearchStore((state) => state.query);
   const isSaved = useActiveSavedSearch() !== undefined;
@@ -73,7 +76,7 @@ export function SearchScreen(): ReactElement {
             {shownResults && <ResultsBar {...shownResults} />}
             <CaptureGrid
               query={query}
-              hasLargeTiles
+              hasLargeTiles={hasLargeTiles}
               TileContent={MatchImage}
               TileCaption={MatchCaption}
               emptyState={<NoResults query={shownResults?.query ?? query} />}

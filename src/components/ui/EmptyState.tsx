@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useWindowLayout } from '@/navigation/useWindowLayout';
 import { createStylesHook, radius, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -16,18 +17,22 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  // A phone in landscape has no height for the icon or for stacked actions.
+  const isCompact = useWindowLayout().navigationKind === 'rail';
   return (
     <View style={styles.container}>
-      <View style={styles.iconTile}>
-        <Icon name={icon} size={30} color="accent" />
-      </View>
+      {!isCompact && (
+        <View style={styles.iconTile}>
+          <Icon name={icon} size={30} color="accent" />
+        </View>
+      )}
       <Text role="heading" variant="heading" style={styles.text}>
         {title}
       </Text>
       <Text color="textMuted" style={styles.text}>
         {message}
       </Text>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && <View style={[styles.actions, isCompact && styles.actionRow]}>{children}</View>}
     </View>
   );
 }
@@ -51,4 +56,5 @@ const useStyles = createStylesHook((palette) => ({
   },
   text: { maxWidth: 320, textAlign: 'center' },
   actions: { maxWidth: '100%', marginTop: spacing.md, gap: spacing.sm },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 }));

@@ -46,6 +46,15 @@ export function HeaderBar({
       ? interpolate(scrollOffset.get(), COLLAPSE_RANGE, [0, 1], Extrapolation.CLAMP)
       : 1,
   }));
+  // The backdrop covers the large title before the bar's title appears, so the two never overlap.
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset?.get() ?? 0,
+      [0, COLLAPSE_RANGE[0]],
+      [0, 1],
+      Extrapolation.CLAMP,
+    ),
+  }));
 
   return (
     <View
@@ -54,7 +63,7 @@ export function HeaderBar({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {scrollOffset && <Animated.View style={[styles.backdrop, collapsedStyle]} />}
+      {scrollOffset && <Animated.View style={[styles.backdrop, backdropStyle]} />}
       <View style={[styles.bar, { maxWidth: maxContentWidth }]}>
         {onBack && (
           <IconButton

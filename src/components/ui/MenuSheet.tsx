@@ -31,6 +31,7 @@ export function MenuSheet({ items, ...sheet }: MenuSheetProps): ReactElement {
           <Row
             key={item.label}
             variant="plain"
+            maxLabelLineCount={2}
             role={isChecked === undefined ? 'button' : 'radio'}
             aria-checked={isChecked}
             trailing={isChecked && <Icon name="checkmark" color="accent" />}

@@ -21,6 +21,8 @@ export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
   hasChevron?: boolean;
   isDestructive?: boolean;
   isSelected?: boolean;
+  /** By default, 2 in a card and 1 in a plain row. */
+  maxLabelLineCount?: number;
   /** `card` sits in a `Card`; `plain` is denser and rounded, for sheets and the sidebar. */
   variant?: 'card' | 'plain';
 }
@@ -38,6 +40,7 @@ export function Row({
   isDestructive = false,
   isSelected = false,
   variant = 'card',
+  maxLabelLineCount = variant === 'plain' ? 1 : 2,
   ...props
 }: RowProps): ReactElement {
   const styles = useStyles();
@@ -50,7 +53,7 @@ export function Row({
         <Text
           variant="row"
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={variant === 'plain' ? 1 : 2}
+          numberOfLines={maxLabelLineCount}
         >
           {label}
         </Text>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, layout, motion, radius, spacing } from '@/theme';
@@ -35,6 +35,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideMargin = (useWindowDimensions().width - layout.maxContentWidth) / 2;
   const sheetRef = useRef<BottomSheet>(null);
   const [isEntering, setIsEntering] = useState(true);
 
@@ -52,7 +53,10 @@ export function SheetPanel({
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.lg}
-      containerStyle={{ marginLeft: insets.left, marginRight: insets.right }}
+      containerStyle={{
+        marginLeft: Math.max(insets.left, sideMargin),
+        marginRight: Math.max(insets.right, sideMargin),
+      }}
       onChange={(index) => {
         if (index >= 0) setIsEntering(false);
       }}

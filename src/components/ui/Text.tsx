@@ -6,6 +6,9 @@ import { MAX_FONT_SCALE, textVariants, usePalette, type TextVariant } from '@/th
 export type ForegroundColor =
   'text' | 'textMuted' | 'textSubtle' | 'accent' | 'onAccent' | 'danger';
 
+/** A large title is legible already, and at a larger scale its words break across lines. */
+const MAX_LARGE_TITLE_SCALE = 1.2;
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ForegroundColor;
@@ -20,7 +23,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'largeTitle' ? MAX_LARGE_TITLE_SCALE : MAX_FONT_SCALE}
       style={[textVariants[variant], { color: palette[color] }, style]}
       {...props}
     />

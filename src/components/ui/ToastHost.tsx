@@ -74,7 +74,7 @@ export function ToastHost(): ReactElement | null {
 const useStyles = createStylesHook((palette) => ({
   host: { position: 'absolute', left: layout.gutter, right: layout.gutter, alignItems: 'center' },
   toast: {
-    maxWidth: 480,
+    maxWidth: 560,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

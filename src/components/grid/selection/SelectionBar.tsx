@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,13 +14,10 @@ import { layout, usePalette } from '@/theme';
 
 import { BottomBar } from '../BottomBar';
 import type { TileWindow } from '../paging/readWindow';
+import { useIsBarCompact } from '../useIsBarCompact';
 import type { Selection } from './selection';
 import { useBulkActions } from './useBulkActions';
 import { useSelectAll } from './useSelectAll';
-
-/** In a narrower window or with larger text, Tag moves into the menu and the count loses its word. */
-const MIN_REGULAR_WIDTH = 375;
-const MAX_REGULAR_FONT_SCALE = 1.15;
 
 interface SelectionBarProps {
   selection: Selection;
@@ -42,8 +39,8 @@ export function SelectionBar({ selection, window }: SelectionBarProps): ReactEle
     if (isActive) Keyboard.dismiss();
   }, [isActive]);
 
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width < MIN_REGULAR_WIDTH || fontScale > MAX_REGULAR_FONT_SCALE;
+  // In a compact bar, Tag moves into the menu and the count loses its word.
+  const isCompact = useIsBarCompact();
   const { move, add, favorite, tag } = actions;
   const buttons = [move, favorite, ...(isCompact ? [] : [tag]), actions.delete];
   const menuActions = [...(isCompact ? [tag] : []), add, ...(removeAction ? [removeAction] : [])];

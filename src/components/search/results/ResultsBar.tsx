@@ -77,7 +77,7 @@ export function ResultsBar({ query, resultCount }: ResultsBarProps): ReactElemen
           />
         ))}
       </ScrollView>
-      {isCompact && <View style={styles.divider} />}
+      {suggestions.length > 0 && <View style={[styles.divider, !isCompact && styles.dividerGap]} />}
       <View style={styles.saveButton}>
         <SaveSearchButton isIconOnly={isCompact} />
       </View>
@@ -105,5 +105,6 @@ const useStyles = createStylesHook((palette) => ({
   suggestions: { flex: 1, flexBasis: 0, marginLeft: spacing.md },
   suggestionsContent: { alignItems: 'center', gap: spacing.sm, paddingRight: spacing.sm },
   divider: { width: StyleSheet.hairlineWidth, height: 36, backgroundColor: palette.borderStrong },
+  dividerGap: { marginRight: spacing.sm },
   saveButton: { flexShrink: 1 },
 }));
