@@ -2,11 +2,13 @@ import { getButton, getHomeEntry } from '../support/actions';
 import { describeScreens, expect, test } from '../support/screens';
 
 describeScreens(() => {
-  test('home and boards', async ({ app, takeScreenshot }) => {
+  test('home and boards', async ({ app, takeScreenshot, isTablet }) => {
     await expect(getHomeEntry(app, 'Moodboard')).toBeVisible();
     await takeScreenshot('home');
 
     await getButton(app, 'New board').click();
+    // The field takes the focus when the bottom sheet has finished opening.
+    if (!isTablet) await expect(app.getByLabel('Board name')).toBeFocused();
     await getButton(app, 'Create board').click();
     await expect(app.getByText('Enter a name.')).toBeVisible();
     await takeScreenshot('board-new');

@@ -67,7 +67,7 @@ describeScreens(() => {
     await takeScreenshot('share-sample');
   });
 
-  test('adding from the grid', async ({ app, takeScreenshot }) => {
+  test('adding from the grid', async ({ app, takeScreenshot, isTablet }) => {
     await app.evaluate((text) => window.device.setClipboard({ text }), VIDEO.url);
     await getHomeEntry(app, 'Inbox').click();
     await expect(getButton(app, 'Paste link')).toBeVisible();
@@ -77,6 +77,7 @@ describeScreens(() => {
     await takeScreenshot('add-menu');
 
     await getButton(app, /^Add a link/).click();
+    if (!isTablet) await expect(app.getByLabel('Web address')).toBeFocused();
     await app.getByLabel('Web address').fill('call back');
     await getButton(app, 'Save').click();
     await takeScreenshot('add-link');

@@ -4,8 +4,11 @@ import { getButton } from '../support/actions';
 import { describeScreens, expect, test } from '../support/screens';
 import { findCapture, getImageBox, openCapture } from '../support/viewer';
 
+/** The browser loads images lazily, so a part far below the viewport never finishes. */
 async function waitForFullImage(page: Page): Promise<void> {
-  await expect(page.getByTestId('viewer-image').getByTestId('loading-image')).toHaveCount(0);
+  const loadingParts = page.getByTestId('viewer-image').getByTestId('loading-image');
+  await expect(page.getByTestId('viewer-image')).toBeInViewport();
+  await expect(loadingParts.first()).not.toBeInViewport();
 }
 
 describeScreens(() => {
