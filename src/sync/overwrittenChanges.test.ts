@@ -121,3 +121,16 @@ test('an edit is kept for 30 days after it was applied, however old it was then'
   await renameAndSync(device, 'Made offline');
   expect([await countRowsAfter(29), await countRowsAfter(31)]).toEqual([1, 0]);
 });
+
+test('a lost edit returns to a capture that both versions hold as deleted', async () => {
+  const { backend, device } = context;
+  otherDevice.clockSkewMs = -60_000;
+  await otherDevice.commands.deleteCaptures(['a']);
+  await renameAndSync(device, 'Lost');
+  await device.commands.deleteCaptures(['a']);
+  await device.engine.requestSync();
+  await backend.restoreBackup(backup);
+  await otherDevice.engine.requestSync();
+  await device.engine.requestSync();
+  expect(await context.getServerCapture('a')).toMatchObject({ title: 'Lost', deleted: true });
+});

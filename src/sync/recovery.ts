@@ -10,6 +10,7 @@ import {
 } from '@/records/edits/localChanges';
 import { adoptServerRecords, readServerRecords } from '@/records/edits/serverRecords';
 
+import { markOverwrittenChanges } from './appliedChanges';
 import type { SyncContext } from './types';
 import { deleteUnconfirmedRecords, readUnconfirmedRecords } from './unconfirmedRecords';
 
@@ -84,6 +85,10 @@ async function requeueChunk(
     changes.push(...createRecoveryChanges(entity, serverRecord, heldRecord, createId));
   }
   await enqueueChanges(transaction, changes, 'first');
+  // A record that is deleted in both versions gets no recovery change, but may lack earlier edits.
+  const recoveredIds = new Set(changes.map((change) => change.entityId));
+  const otherRecords = new Map([...serverRecords].filter(([id]) => !recoveredIds.has(id)));
+  await markOverwrittenChanges(transaction, entity, otherRecords);
   await adoptServerRecords(transaction, entity, serverRecords);
   await deleteUnconfirmedRecords(transaction, entity, ids);
   return ids.length === CHUNK_SIZE;
