@@ -33,7 +33,8 @@ export interface Database extends SqlReader {
 
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = NORMAL;
+  -- With NORMAL, a power loss could undo an edit that the user has already seen.
+  PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32768;
   -- Checkpoint every 40 MB: the default of 4 MB would flush the disk after each page of a sync.

@@ -1,4 +1,5 @@
 import type { CacheSettings } from '@/images/cache/types';
+import { compactTextIndex } from '@/search/textIndex';
 import type { Unsubscribe } from '@/services/types';
 import type { Connection, OpenLibrary } from '@/session/openLibrary';
 
@@ -29,10 +30,19 @@ function observeConnection({ syncEngine, imageCache }: Connection): Unsubscribe[
   ];
 }
 
+function compactAfterFirstSync({ database }: OpenLibrary): Unsubscribe {
+  return useSessionStore.subscribe(({ syncStatus }, { syncStatus: previousStatus }) => {
+    if (!previousStatus?.firstSyncProgress || syncStatus?.firstSyncProgress !== null) return;
+    // Closing the library or a full disk ends it early. Search is then only slightly slower.
+    compactTextIndex(database).catch(() => undefined);
+  });
+}
+
 /** Keeps the stores and the open library in step until the returned function is called. */
 export function observeLibrary(library: OpenLibrary): Unsubscribe {
   const subscriptions = [
     refreshQueriesOnCommit(library),
+    compactAfterFirstSync(library),
     ...(library.connection ? observeConnection(library.connection) : []),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
