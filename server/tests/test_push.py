@@ -145,7 +145,7 @@ def test_unexpected_error_fails_only_its_change(device, monkeypatch):
 @pytest.mark.parametrize(
     ("change", "expected_field"),
     [
-        (build_create("board", "id") | {"entity": "folder"}, "entity"),
+        (build_create("board", "id") | {"entity": "unknown"}, "entity"),
         (build_create("board", "id") | {"modifiedAt": "2024-01-01T00:00:00"}, "modifiedAt"),
         (build_create("board", "id") | {"modifiedAt": "0001-01-01T00:00:00+09:00"}, "modifiedAt"),
         (build_create("board", "id") | {"payload": {}}, "name"),
